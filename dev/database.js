@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { SettingsError } from '@laurel/server/src/settings.js';
+import pg from 'pg';
+
+const localUser = encodeURIComponent(process.env.PGUSER || userInfo().username);
+const SERVER_URL = process.env.DATABASE_URL || `postgres://${localUser}@127.0.0.1:5432`;
+
+function urlOf(database) {
+  return Object.assign(new URL(SERVER_URL), { pathname: `/${database}` }).href;
+}
+
+async function administer(work) {
+  let client;
+  try {
+    client = new pg.Client({
+      connectionString: urlOf('postgres'),
+      connectionTimeoutMillis: 20_000,
+    });
+    await client.connect();
+    return await work(client);
+  } catch (error) {
+    throw new SettingsError(
+      `PostgreSQL is not usable (${error.message || error.code}). Start it, or set DATABASE_URL ` +
+        'to a user who may create databases, such as postgres://user:password@localhost:5432',
+    );
+  } finally {
+    await client?.end();
+  }
+}
+
+/**
+ * Creates the database `<name in DATABASE_URL, or laurel>_<suffix>` unless it is there already.
+ * @returns {Promise<{url: string, drop: () => Promise<void>}>}
+ */
+export function ensureDatabase(suffix) {
+  return administer(async (client) => {
+    const name = `${new URL(SERVER_URL).pathname.slice(1) || 'laurel'}_${suffix}`;
+    const quoted = pg.escapeIdentifier(name);
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount === 0) {
+      await client.query(`create database ${quoted} encoding 'UTF8' template template0`);
+    }
+    const drop = () => administer((admin) => admin.query(`drop database ${quoted} with (force)`));
+    return { url: urlOf(name), drop };
+  });
+}
+
+/** A database of its own for one test file or benchmark. */
+export function createScratchDatabase() {
+  return ensureDatabase(`scratch_${randomBytes(6).toString('hex')}`);
+}

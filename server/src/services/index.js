@@ -1,0 +1,4 @@
+/** The real services, as a release runs them. */
+export function createServices() {
+  return {};
+}

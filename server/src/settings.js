@@ -1,0 +1,51 @@
+import envSchema from 'env-schema';
+
+/** A fault that the operator can mend, so it is shown as a plain message without a stack. */
+export class SettingsError extends Error {}
+
+const count = (fallback, minimum = 1) => ({ type: 'integer', minimum, default: fallback });
+
+const serverSettings = {
+  required: ['DATABASE_URL'],
+  properties: {
+    DATABASE_URL: { type: 'string', pattern: '^postgres(ql)?://' },
+    // The catalogue sync and migrations each hold one connection for their lock.
+    DATABASE_CONNECTIONS: count(10, 3),
+    HOST: { type: 'string', default: '0.0.0.0' },
+    PORT: { ...count(3000), maximum: 65535 },
+    PUBLIC_URL: { type: 'string', pattern: '^https?://' },
+    TRUSTED_PROXIES: { type: 'string', default: 'loopback, uniquelocal' },
+    REQUESTS_PER_MINUTE: count(1200),
+    SIGN_INS_PER_MINUTE: count(300),
+    LOG_LEVEL: { enum: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' },
+  },
+};
+
+const GROUPS = [serverSettings];
+
+function describe({ params, instancePath, message }) {
+  return params.missingProperty
+    ? `${params.missingProperty} is not set`
+    : `${instancePath.slice(1)} ${message}`;
+}
+
+/**
+ * Checks the environment and fills in the defaults. An empty value counts as not set.
+ * @throws {SettingsError} Naming every setting that is missing or wrong.
+ */
+export function readSettings(environment) {
+  const schema = {
+    type: 'object',
+    required: GROUPS.flatMap((group) => group.required ?? []),
+    properties: Object.assign({}, ...GROUPS.map((group) => group.properties)),
+    dependencies: Object.assign({}, ...GROUPS.map((group) => group.dependencies)),
+  };
+  const data = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  try {
+    return envSchema({ schema, data, env: false });
+  } catch (error) {
+    if (!error.errors) throw error;
+    const faults = error.errors.map((fault) => `  - ${describe(fault)}`);
+    throw new SettingsError(['Check these settings:', ...new Set(faults)].join('\n'));
+  }
+}
