@@ -5,4 +5,6 @@ export * from './src/landing.js';
 export * from './src/limits.js';
 export * from './src/movement.js';
 export * from './src/order.js';
+export * from './src/pairing/index.js';
+export * from './src/series.js';
 export * from './src/wins.js';

@@ -1,3 +1,5 @@
+import { roundElo } from './elo.js';
+
 /** How often `winnerId` has beaten `loserId`. */
 export function timesBeaten(wins, winnerId, loserId) {
   return wins[winnerId]?.[loserId] ?? 0;
@@ -19,4 +21,11 @@ export function recordOf(wins, gameId) {
       .filter((winnerId) => wins[winnerId][gameId])
       .map(Number),
   };
+}
+
+const NEAR_TIE = 25;
+
+/** The rematch rule: an answered pair may be asked again only while its ratings are this close. */
+export function isNearTie(elo, otherElo) {
+  return roundElo(Math.abs(elo - otherElo)) < NEAR_TIE;
 }

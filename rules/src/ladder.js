@@ -1,0 +1,62 @@
+import { byElo, DUELS_TO_RANK } from './order.js';
+
+/** @typedef {import('./account.js').Entry} Entry */
+/** @typedef {{opponentId: number, won: boolean}} Match */
+
+/**
+ * @typedef {object} Range The places on a ladder that a game's answers leave open, each counted as
+ *   the number of rungs above it. `first` is past `last` when the answers conflict.
+ * @property {number} first
+ * @property {number} last
+ */
+
+/** Until a newcomer lands, its rating is about 1500 wherever it belongs, and so says nothing. */
+export function isEstablished(entry) {
+  return !entry.opening;
+}
+
+/**
+ * The games that one game is placed among, best first. Newcomers stand in only in a list too young
+ * to have two established games.
+ * @param {Entry[]} games The collection.
+ * @param {number} [gameId] The game being placed.
+ * @returns {Entry[]}
+ */
+export function ladderFor(games, gameId) {
+  const others = games.filter((entry) => entry.gameId !== gameId).sort(byElo);
+  const established = others.filter(isEstablished);
+  if (established.length >= DUELS_TO_RANK) return established;
+  const listed = others.filter((entry) => entry.state !== 'pending');
+  return listed.length > 0 ? listed : others.slice(0, 1);
+}
+
+/**
+ * @param {Entry[]} ladder
+ * @param {Match[]} duels Those against a game that is not on the ladder are left out.
+ * @returns {Range}
+ */
+export function openRange(ladder, duels) {
+  const range = { first: 0, last: ladder.length };
+  for (const { opponentId, won } of duels) {
+    const rung = ladder.findIndex((entry) => entry.gameId === opponentId);
+    if (rung === -1) continue;
+    if (won) range.last = Math.min(range.last, rung);
+    else range.first = Math.max(range.first, rung + 1);
+  }
+  return range;
+}
+
+/**
+ * The whole ladder, from the game that best halves the range outwards. The games inside the range,
+ * `last - first` of them, come before any outside it.
+ * @param {Entry[]} ladder
+ * @param {Range} range
+ * @returns {Entry[]}
+ */
+export function halvingOrder(ladder, { first, last }) {
+  const middle = (first + last - 1) / 2;
+  return ladder
+    .map((entry, rung) => ({ entry, rung, distance: Math.abs(rung - middle) }))
+    .sort((a, b) => a.distance - b.distance || a.rung - b.rung)
+    .map(({ entry }) => entry);
+}

@@ -1,0 +1,58 @@
+import { halvingOrder, isEstablished, ladderFor, openRange } from '../ladder.js';
+import { DUELS_TO_RANK } from '../order.js';
+import { pairOf } from './turn.js';
+
+/** A newcomer meets the game that halves the places still open to it. */
+function* newcomerPairs(turn, newcomers) {
+  for (const game of newcomers) {
+    const ladder = ladderFor(turn.games, game.gameId);
+    const opponents = halvingOrder(ladder, openRange(ladder, game.opening));
+    for (const opponent of opponents) yield pairOf(game, opponent);
+  }
+}
+
+/**
+ * The earliest pick meets the nearest of those with the fewest duels: 1–2, 1–3, 2–4, 3–5 and so
+ * on. In a good tap order each pick then wins one and loses one, and stays where it was.
+ */
+function* pickPairs(turn, picks, duelsOf) {
+  if (picks.length === 0) return;
+  const established = turn.games.filter(isEstablished);
+  const progress = (entry) => Math.min(duelsOf(entry), DUELS_TO_RANK);
+  for (const pick of picks) {
+    const gap = (entry) => Math.abs(entry.elo - pick.elo);
+    const opponents = established
+      .filter((entry) => entry !== pick)
+      .sort(
+        (a, b) =>
+          progress(a) - progress(b) ||
+          (progress(a) < DUELS_TO_RANK ? a.serial - b.serial : gap(a) - gap(b)),
+      );
+    for (const opponent of opponents) yield pairOf(pick, opponent);
+  }
+}
+
+/**
+ * Unseen pairs for the games with fewer than two duels.
+ * @param {import('./turn.js').Turn} turn
+ */
+export function* openingPairs(turn) {
+  const duelsOf = (entry) => entry.duels + turn.timesQueued(entry.gameId);
+  const young = turn.games
+    .filter((entry) => duelsOf(entry) < DUELS_TO_RANK)
+    .sort((a, b) => a.serial - b.serial);
+  // A newcomer's second opponent depends on its first answer, which a queue cannot know.
+  const newcomers = young
+    .filter((entry) => !isEstablished(entry) && turn.timesQueued(entry.gameId) === 0)
+    .sort((a, b) => turn.timesSkipped(a.gameId) - turn.timesSkipped(b.gameId));
+  const halfPlaced = newcomers.filter((entry) => entry.duels > 0);
+  const pending = newcomers.filter((entry) => entry.duels === 0);
+
+  for (const pairs of [
+    newcomerPairs(turn, halfPlaced),
+    pickPairs(turn, young.filter(isEstablished), duelsOf),
+    newcomerPairs(turn, pending),
+  ]) {
+    for (const pair of pairs) if (turn.isUnseen(pair)) yield pair;
+  }
+}
