@@ -35,7 +35,6 @@ export async function up(db) {
     table.text('short_name').notNullable();
     table.text('maker').notNullable();
     table.integer('games').notNullable().defaultTo(0);
-    table.integer('votes').notNullable().defaultTo(0);
   });
 
   await db.schema.createTable('top_pool', (table) => {
@@ -51,6 +50,7 @@ export async function up(db) {
     table.integer('cursor').notNullable().defaultTo(0);
     table.timestamp('started_at');
     table.timestamp('synced_to');
+    table.timestamp('fully_synced_to');
   });
   await db('catalogue_sync').insert({ singleton: true });
 }
