@@ -14,6 +14,9 @@ export const readSyncState = (db) => db('catalogue_sync').first();
 
 export const writeSyncState = (db, changes) => db('catalogue_sync').update(changes);
 
+/** After the first load, queries would be planned for empty tables until autovacuum came by. */
+export const refreshStatistics = (db) => db.raw('analyze (skip_locked)');
+
 /**
  * Runs `work(transact)` unless another server holds the sync lock. `transact` opens transactions on
  * the very connection that holds the lock, so a server that loses the lock can no longer write, and

@@ -12,6 +12,7 @@ export const GAME_FIELDS = [
   'genres',
   'themes',
   'total_rating',
+  'aggregated_rating',
   'total_rating_count',
   'game_type',
   'parent_game',
@@ -49,6 +50,7 @@ export function toGameRow(game) {
   const name = text(game.name);
   const imageId = text(game.cover?.image_id);
   const themeIds = ids(game.themes);
+  const rating = [game.total_rating, game.aggregated_rating].find(Number.isFinite);
   const developers = list(game.involved_companies).filter(({ developer }) => developer);
   return {
     id: game.id,
@@ -60,7 +62,7 @@ export function toGameRow(game) {
     platform_ids: ids(game.platforms),
     genre_ids: ids(game.genres),
     theme_ids: themeIds,
-    rating: Number.isFinite(game.total_rating) ? Math.round(game.total_rating * 100) / 100 : null,
+    rating: rating === undefined ? null : Math.round(rating * 100) / 100,
     rating_count: integer(game.total_rating_count) ?? 0,
     game_type: integer(game.game_type),
     parent_id: integer(game.parent_game),

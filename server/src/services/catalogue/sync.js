@@ -1,5 +1,5 @@
 import { hideGames, hideGamesMissingFrom, upsertGames } from '../../db/catalogue.js';
-import { readSyncState, writeSyncState } from '../../db/catalogueSync.js';
+import { readSyncState, refreshStatistics, writeSyncState } from '../../db/catalogueSync.js';
 import { recountPlatforms, upsertPlatforms } from '../../db/platforms.js';
 import { toGameRow } from './gameRow.js';
 import { toPlatformRow } from './platformRow.js';
@@ -102,6 +102,7 @@ export async function syncCatalogue({ transact, queries, settings, log, onGamesS
     await copyInIdOrder(state.cursor, changedSince);
   }
 
+  if (!state.synced_to) await transact(refreshStatistics);
   await transact(async (trx) => {
     await summarise(trx);
     await writeSyncState(trx, {
