@@ -1,4 +1,5 @@
 import envSchema from 'env-schema';
+import { signInSettings } from './services/sign-in/settings.js';
 
 /** A fault that the operator can mend, so it is shown as a plain message without a stack. */
 export class SettingsError extends Error {}
@@ -21,7 +22,7 @@ const serverSettings = {
   },
 };
 
-const GROUPS = [serverSettings];
+const GROUPS = [serverSettings, signInSettings];
 
 function describe({ params, instancePath, message }) {
   return params.missingProperty
