@@ -1,0 +1,20 @@
+import { useTheme } from './ThemeProvider.jsx';
+
+const ROLES = {
+  default: 'onSurface',
+  muted: 'onSurfaceVariant',
+  accent: 'primary',
+  companion: 'tertiary',
+  onAccent: 'onPrimary',
+  success: 'success',
+  warning: 'warning',
+  danger: 'error',
+};
+
+/**
+ * The colour of text and icons with a given meaning.
+ * @param {keyof typeof ROLES} tone
+ */
+export function useTone(tone = 'default') {
+  return useTheme().colors[ROLES[tone]];
+}
