@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../theme/index.js';
+import { IconButton } from '../controls/IconButton.jsx';
+import { Heading } from '../text/Heading.jsx';
+import { Text } from '../text/Text.jsx';
+
+/** The top of a screen: a way back, its title, its `actions`, and a line under them. */
+export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, style]}>
+      <View style={styles.row}>
+        {onBack && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={() => onBack()}
+            style={styles.back}
+          />
+        )}
+        <View style={styles.title}>
+          {Boolean(title) && <Heading preset={onBack ? 'figure' : 'heading'}>{title}</Heading>}
+        </View>
+        {actions}
+      </View>
+      {Boolean(subtitle) && <Text tone="muted">{subtitle}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingBottom: space.sm },
+  row: { minHeight: layout.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  back: { marginLeft: -space.sm },
+  title: { flex: 1 },
+});

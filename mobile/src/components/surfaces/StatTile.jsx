@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { formatNumber } from '../../locales/index.js';
+import { space } from '../../theme/index.js';
+import { Text } from '../text/Text.jsx';
+import { Panel } from './Panel.jsx';
+
+/** A figure over its name. Tiles in a row share its width. */
+export function StatTile({ value, label, style, ...viewProps }) {
+  return (
+    <Panel accessible {...viewProps} style={[styles.tile, style]}>
+      <Text
+        preset="figure"
+        center
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {typeof value === 'number' ? formatNumber(value) : value}
+      </Text>
+      <Text preset="caption" tone="muted" center>
+        {label}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, paddingHorizontal: space.xs, paddingVertical: space.md },
+});

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/index.js';
+
+export function RankingScreen() {
+  return <Screen />;
+}
