@@ -1,0 +1,41 @@
+export const SCHEME = 'laurel';
+
+const link = (path, query) =>
+  `${SCHEME}://${path}${query ? `?${new URLSearchParams(query).toString()}` : ''}`;
+
+/** The deep links that the widget, the notification and the shortcuts open. */
+export const linkTo = {
+  ranking: () => link('ranking'),
+  results: () => link('results'),
+  game: (gameId) => link(`game/${gameId}`),
+  gameNamed: (name) => link('game', { name }),
+  search: (q) => link('search', q && { q }),
+  /** @param {import('./answers.js').Duel} duel */
+  duel: ({ id, uid, aId, bId, newIds }) => link('duel', { id, uid, a: aId, b: bId, new: newIds }),
+};
+
+/**
+ * Links from every source on their way to the screens. The latest is held while nobody listens,
+ * which carries it through a cold start and through sign-in alike.
+ */
+export function createLinks() {
+  let held = null;
+  const listeners = new Set();
+
+  return {
+    open(url) {
+      if (!url) return;
+      if (listeners.size === 0) held = url;
+      listeners.forEach((listener) => listener(url));
+    },
+
+    held: () => held,
+
+    /** The listener takes over: the held link is forgotten, and later ones go straight to it. */
+    subscribe(listener) {
+      held = null;
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
