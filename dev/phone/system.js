@@ -1,0 +1,39 @@
+/** What a phone's system does for the app: it starts it, and passes it links and pressed actions. */
+
+const RUNNING = 'laurel-is-running';
+let appTab = null;
+
+export function tellApp(subject, message) {
+  const channel = new BroadcastChannel(subject);
+  channel.postMessage(message);
+  channel.close();
+}
+
+/** Returns the way to stop listening. */
+export function onTold(subject, listener) {
+  const channel = new BroadcastChannel(subject);
+  channel.onmessage = ({ data }) => listener(data);
+  return () => channel.close();
+}
+
+/** Opens a deep link: a warm start if the app has a tab, and a cold one in a new tab if not. */
+export async function openApp(link) {
+  const { held } = await navigator.locks.query();
+  if (held.some(({ name }) => name === RUNNING)) {
+    tellApp('link', link);
+    appTab?.focus();
+    return 'warm';
+  }
+  appTab = window.open(`${location.origin}/${link.replace(/^\w+:\/*/, '')}`);
+  return 'cold';
+}
+
+/** The app's side of `openApp`. The address that its tab opened at is the link that started it. */
+export function receiveLinks(links) {
+  // The browser lets go of a lock when its tab closes.
+  navigator.locks.request(RUNNING, { mode: 'shared' }, () => new Promise(() => {}));
+  onTold('link', links.open);
+  if (location.pathname === '/') return;
+  links.open(`laurel:/${location.pathname}${location.search}`);
+  history.replaceState(null, '', '/');
+}
