@@ -1,42 +1,60 @@
 import cors from '@fastify/cors';
 import { createServer } from '@laurel/server/src/server.js';
 import { createServices } from '@laurel/server/src/services/index.js';
-import { readSettings } from '@laurel/server/src/settings.js';
 import { createProviders } from '@laurel/server/src/services/sign-in/index.js';
-import { startSignInStandIn } from './sign-in/index.js';
+import { readSettings } from '@laurel/server/src/settings.js';
 import getPort from 'get-port';
+import { startCatalogueStandIn } from './catalogue/index.js';
 import { createScratchDatabase } from './database.js';
+import { startSignInStandIn } from './sign-in/index.js';
 
-export async function startStack({ databaseUrl, port, settings: overrides } = {}) {
+/**
+ * Runs the real server on the stand-ins. Development, tests and benchmarks all start here.
+ * @param {object} [options]
+ * @param {string} [options.databaseUrl] Without it, a scratch database that `close` drops.
+ * @param {number} [options.port]
+ * @param {string} [options.webUrl] Where the app runs, so that sign-in may return there.
+ * @param {object | false} [options.catalogue] The stand-in's options, or false for IGDB itself.
+ * @param {object} [options.settings] Laid over the server's settings.
+ */
+export async function startStack({ databaseUrl, port, webUrl, catalogue, settings: given } = {}) {
   const scratch = databaseUrl ? null : await createScratchDatabase();
-  port ||= await getPort();
-  const url = `http://localhost:${port}`;
+  const catalogueStandIn = catalogue === false ? null : await startCatalogueStandIn(catalogue);
   const signIn = await startSignInStandIn();
+  port ??= await getPort();
+  const url = `http://localhost:${port}`;
+
   const settings = readSettings({
+    ...catalogueStandIn?.settings,
     ...signIn.settings,
     DATABASE_URL: databaseUrl ?? scratch.url,
-    DATABASE_CONNECTIONS: 5,
+    DATABASE_CONNECTIONS: 6,
     HOST: 'localhost',
     PORT: port,
     PUBLIC_URL: url,
     LOG_LEVEL: 'error',
-    ...overrides,
+    COVER_WARM_PER_SECOND: 0,
+    ...(webUrl && { SIGN_IN_RETURN_URIS: `laurel://signed-in,${webUrl}/signed-in` }),
+    ...given,
   });
+
   const server = await createServer(settings, (context) => ({
     ...createServices(context),
     providers: createProviders({ settings, endpoints: signIn.endpoints }),
   }));
+  // Only a browser asks for this, so the release has none.
   await server.app.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
   await server.listen();
+
   return {
     ...server,
     url,
     settings,
+    catalogueStandIn,
     signIn,
     async close() {
       await server.close();
-      await signIn.close();
-      await scratch?.drop();
+      await Promise.all([catalogueStandIn?.close(), signIn.close(), scratch?.drop()]);
     },
   };
 }

@@ -1,4 +1,5 @@
 import envSchema from 'env-schema';
+import { catalogueSettings } from './services/catalogue/settings.js';
 import { signInSettings } from './services/sign-in/settings.js';
 
 /** A fault that the operator can mend, so it is shown as a plain message without a stack. */
@@ -22,7 +23,7 @@ const serverSettings = {
   },
 };
 
-const GROUPS = [serverSettings, signInSettings];
+const GROUPS = [serverSettings, catalogueSettings, signInSettings];
 
 function describe({ params, instancePath, message }) {
   return params.missingProperty

@@ -1,5 +1,4 @@
 import { after, before } from 'node:test';
-import { builtInGames } from '@laurel/dev/catalogue/built-in/index.js';
 import { startStack } from '@laurel/dev/stack.js';
 
 /**
@@ -10,9 +9,7 @@ export function serveDuringTests(options) {
   const stack = {};
   before(async () => {
     Object.assign(stack, await startStack(options));
-    await stack
-      .db('games')
-      .insert(builtInGames.map(({ id, name }) => ({ id, name, fetched_at: new Date() })));
+    await stack.services.catalogue.whenSynced();
   });
   after(() => stack.close?.());
   return stack;

@@ -1,3 +1,4 @@
+import app from './app.json';
 import common from './common.json';
 import discover from './discover.json';
 import duel from './duel.json';
@@ -16,6 +17,7 @@ import waiting from './waiting.json';
 import you from './you.json';
 
 export const es = {
+  app,
   common,
   discover,
   duel,

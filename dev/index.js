@@ -1,0 +1,21 @@
+import { startApp } from '@laurel/mobile/src/App.jsx';
+import storage from '@react-native-async-storage/async-storage';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { GradientText } from './device/GradientText.jsx';
+import './device/page.css';
+import { secrets } from './device/secrets.js';
+import { sharing } from './device/sharing.js';
+
+// Tests share one build between servers on different ports, so they name theirs on the page.
+const apiUrl = globalThis.LAUREL_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+const isSignInPopup = maybeCompleteAuthSession().type === 'success';
+
+if (!isSignInPopup) {
+  startApp({
+    apiUrl,
+    storage,
+    secrets,
+    sharing,
+    GradientText,
+  });
+}

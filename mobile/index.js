@@ -1,0 +1,14 @@
+import storage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { GradientText } from './native/GradientText.jsx';
+import { secrets } from './native/secrets.js';
+import { sharing } from './native/sharing.js';
+import { startApp } from './src/App.jsx';
+
+startApp({
+  apiUrl: Constants.expoConfig.extra.apiUrl,
+  storage,
+  secrets,
+  sharing,
+  GradientText,
+});

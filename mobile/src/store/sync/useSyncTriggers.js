@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { connectionChanged } from '../status.js';
+import { syncWanted } from './loop.js';
+
+/** Syncs on launch, on coming back to the app, and on reconnecting. */
+export function useSyncTriggers() {
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    dispatch(syncWanted());
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') dispatch(syncWanted());
+    });
+
+    let wasOnline = true;
+    const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
+      const online = isConnected !== false;
+      dispatch(connectionChanged(online));
+      if (online && !wasOnline) dispatch(syncWanted());
+      wasOnline = online;
+    });
+
+    return () => {
+      appState.remove();
+      stopWatching();
+    };
+  }, [dispatch]);
+}
