@@ -1,7 +1,8 @@
-import { createApple } from './apple.js';
-import { PROVIDER_ENDPOINTS } from './endpoints.js';
-import { createGitHub } from './github.js';
-import { createGoogle } from './google.js';
+import { SettingsError } from '../../settings.js';
+import { createApple } from './providers/apple.js';
+import { PROVIDER_ENDPOINTS } from './providers/endpoints.js';
+import { createGitHub } from './providers/github.js';
+import { createGoogle } from './providers/google.js';
 import { PROVIDER_SETTINGS } from './settings.js';
 
 /**
@@ -25,7 +26,8 @@ export function createProviders({ settings, endpoints = PROVIDER_ENDPOINTS }) {
     if (!needed.some((setting) => settings[setting])) continue;
 
     const missing = [...needed, 'PUBLIC_URL'].filter((setting) => !settings[setting]);
-    if (missing.length > 0) throw new Error(`To offer ${name} sign-in, set ${missing.join(', ')}.`);
+    if (missing.length > 0)
+      throw new SettingsError(`To offer ${name} sign-in, set ${missing.join(', ')}.`);
 
     const callbackUrl = `${settings.PUBLIC_URL.replace(/\/$/, '')}/auth/${name}/callback`;
     providers.set(name, FACTORIES[name]({ settings, server: endpoints[name], callbackUrl }));

@@ -1,9 +1,10 @@
 import { createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
+import { SettingsError } from '../../../settings.js';
 import { createIdTokenVerifier } from './idTokens.js';
 import { createOAuthClient } from './oauthClient.js';
 
-/** @returns {import('./index.js').Provider} */
+/** @returns {import('../index.js').Provider} */
 export function createApple({ settings, server, callbackUrl }) {
   const clientId = settings.APPLE_CLIENT_ID;
   const key = readKey(settings.APPLE_PRIVATE_KEY);
@@ -43,6 +44,8 @@ function readKey(pem) {
   try {
     return createPrivateKey(pem);
   } catch (cause) {
-    throw new Error('APPLE_PRIVATE_KEY must hold the whole text of the .p8 file.', { cause });
+    throw new SettingsError('APPLE_PRIVATE_KEY must hold the whole text of the .p8 file.', {
+      cause,
+    });
   }
 }

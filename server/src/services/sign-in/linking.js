@@ -1,0 +1,61 @@
+import { lockAccount, readHistory } from '../../db/accountReads.js';
+import { setProvider } from '../../db/sessions.js';
+import {
+  deleteMergeOffer,
+  findMergeTarget,
+  lockIdentity,
+  saveIdentity,
+  saveMergeOffer,
+} from '../../db/signIn.js';
+import { Refusal } from '../../refusal.js';
+import { loadAccount, requireHead } from '../account/load.js';
+import { recordOrRefuse } from '../account/record.js';
+import { openSession } from '../sessions.js';
+import { eventsToBring } from './eventsToBring.js';
+
+const OFFER_LIFE = '10 minutes';
+
+/**
+ * Gives an anonymous account a verified identity. If that identity has an account already, nothing
+ * changes yet: the player is told what is there, and may then call `bringAlong`.
+ */
+export function linkIdentity(db, uid, identity) {
+  const { provider, name = null } = identity;
+  return db.transaction(async (trx) => {
+    const ownerUid = await lockIdentity(trx, identity);
+    const head = requireHead(await lockAccount(trx, uid));
+    if (head.provider !== 'anonymous' && ownerUid !== uid) {
+      throw new Refusal(409, 'already_linked', 'This account is linked to another sign-in.');
+    }
+
+    if (ownerUid && ownerUid !== uid) {
+      await saveMergeOffer(trx, { uid, targetUid: ownerUid, life: OFFER_LIFE });
+      const { entries, duelCount } = (await loadAccount(trx, ownerUid)).account;
+      return { provider, name, existing: { games: Object.keys(entries).length, duels: duelCount } };
+    }
+
+    await saveIdentity(trx, uid, identity);
+    await setProvider(trx, uid, provider);
+    await deleteMergeOffer(trx, uid);
+    return { provider, name, existing: null };
+  });
+}
+
+/**
+ * Copies an anonymous account into the one it was offered, whole or not at all, and opens a session
+ * there. The anonymous account stays until its phone signs out, so a lost reply is safe to retry.
+ */
+export function bringAlong(db, uid) {
+  return db.transaction(async (trx) => {
+    requireHead(await lockAccount(trx, uid));
+    const target = await findMergeTarget(trx, uid);
+    if (!target || !(await lockAccount(trx, target.uid))) {
+      throw new Refusal(409, 'no_merge_offer', 'Sign in to the other account again first.');
+    }
+
+    const { account } = await loadAccount(trx, target.uid);
+    const events = eventsToBring(await readHistory(trx, uid), account, new Date().toISOString());
+    await recordOrRefuse(trx, target.uid, events);
+    return openSession(trx, target);
+  });
+}
