@@ -1,7 +1,38 @@
-/** Draws a game's cover as an SVG of `game.cover.width` by `game.cover.height`. */
-export function drawCover({ id, cover: { width, height } }) {
-  const hue = (id * 47) % 360;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 60 80" preserveAspectRatio="xMidYMid slice">
-    <rect width="60" height="80" fill="hsl(${hue},60%,60%)"/><circle cx="30" cy="36" r="12" fill="#fff4d6"/>
-    <path d="M0 56 18 40 32 54 44 44 60 58V80H0Z" fill="hsl(${hue},50%,20%)"/></svg>`;
+import { GENRES } from '../built-in/reference.js';
+import { createCanvas } from './canvas.js';
+import { MOODS } from './palette.js';
+import * as scenes from './scenes/index.js';
+
+const SCENES_BY_GENRE = {
+  [GENRES.fighting]: ['showdown'],
+  [GENRES.shooter]: ['battlefield', 'outpost', 'corridor', 'citadel', 'orbit', 'alienWorld'],
+  [GENRES.music]: ['concert'],
+  [GENRES.platform]: ['hills', 'cavern', 'jungle', 'summit'],
+  [GENRES.puzzle]: ['blocks', 'maze', 'chamber', 'voxels'],
+  [GENRES.racing]: ['highway', 'skyway', 'coast'],
+  [GENRES.rpg]: ['quest', 'dragon', 'gothic', 'skyIsles', 'greatTree', 'forest'],
+  [GENRES.simulator]: ['farm', 'town', 'island'],
+  [GENRES.sport]: ['stadium'],
+  [GENRES.strategy]: ['empire', 'town'],
+  [GENRES.cards]: ['cards'],
+};
+
+/** A game from outside the built-in list names no scene, so its genre and id choose one. */
+function artByGenre({ id, genres = [] }) {
+  const suited = genres.flatMap((genre) => SCENES_BY_GENRE[genre] ?? []);
+  const byId = (options) => options[id % options.length];
+  return {
+    scene: byId(suited.length > 0 ? suited : Object.keys(scenes)),
+    mood: byId(Object.keys(MOODS)),
+    take: id,
+  };
+}
+
+/** Draws a game's cover as an SVG of `game.cover.width` by `game.cover.height`, the same each time. */
+export function drawCover(game) {
+  const { scene, mood, take } = game.art ?? artByGenre(game);
+  const canvas = createCanvas({ ...game.cover, seed: game.id, mood, take });
+  const { [scene]: drawScene } = scenes;
+  canvas.place({ flip: canvas.inTurn([false, true, true, false, true]) }, () => drawScene(canvas));
+  return canvas.toSvg();
 }

@@ -37,6 +37,7 @@ function lookUp(table, words) {
 /** A game, series or studio is numbered by the first row that names it. */
 const idOf = (column, value) => rows.findIndex((row) => row[column] === value) + 1;
 const named = (column, name) => ({ id: idOf(column, name), name });
+const usesScene = (scene) => (row) => row.cover.startsWith(`${scene} `);
 
 function toIgdbGame(row, index) {
   const id = index + 1;
@@ -58,7 +59,7 @@ function toIgdbGame(row, index) {
     alternative_names: split(row.otherNames, '|').map((name, n) => ({ id: id * 10 + n, name })),
     ...(row.series && { collections: [named('series', row.series)] }),
     ...(row.parent && { [parentField]: idOf('title', row.parent) }),
-    art: { scene, mood },
+    art: { scene, mood, take: rows.slice(0, index).filter(usesScene(scene)).length },
   };
 }
 
