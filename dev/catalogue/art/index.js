@@ -3,6 +3,8 @@ import { createCanvas } from './canvas.js';
 import { MOODS } from './palette.js';
 import * as scenes from './scenes/index.js';
 
+const SCENES = { ...scenes };
+
 const SCENES_BY_GENRE = {
   [GENRES.fighting]: ['showdown'],
   [GENRES.shooter]: ['battlefield', 'outpost', 'corridor', 'citadel', 'orbit', 'alienWorld'],
@@ -22,7 +24,7 @@ function artByGenre({ id, genres = [] }) {
   const suited = genres.flatMap((genre) => SCENES_BY_GENRE[genre] ?? []);
   const byId = (options) => options[id % options.length];
   return {
-    scene: byId(suited.length > 0 ? suited : Object.keys(scenes)),
+    scene: byId(suited.length > 0 ? suited : Object.keys(SCENES)),
     mood: byId(Object.keys(MOODS)),
     take: id,
   };
@@ -32,7 +34,8 @@ function artByGenre({ id, genres = [] }) {
 export function drawCover(game) {
   const { scene, mood, take } = game.art ?? artByGenre(game);
   const canvas = createCanvas({ ...game.cover, seed: game.id, mood, take });
-  const { [scene]: drawScene } = scenes;
-  canvas.place({ flip: canvas.inTurn([false, true, true, false, true]) }, () => drawScene(canvas));
+  canvas.place({ flip: canvas.inTurn([false, true, true, false, true]) }, () =>
+    SCENES[scene](canvas),
+  );
   return canvas.toSvg();
 }

@@ -1,4 +1,4 @@
-import chroma from 'chroma-js';
+import chroma, { interpolate, scale } from 'chroma-js';
 
 /** Sky from top to horizon, the light, land from far to near, and one accent. */
 export const MOODS = {
@@ -12,7 +12,7 @@ export const MOODS = {
   ember: '#b02a2e #f5722b #ffd470 #fff6cf #ee8038 #a32c35 #280a1e #ffe27a',
   frost: '#27507f #7db2d6 #eef8fb #ffffff #a3c8e0 #4a7aa5 #0e1f3a #ff8c32',
   gilded: '#0e1512 #4a4a26 #e6b84f #fff2b8 #96803a #3f4227 #0a0d0b #ffc53d',
-  gold: '#2f9fb0 #f3cf7a #ffedb8 #fffdf0 #e3b660 #9a7a2a #2b2412 #e04a2c',
+  gold: '#1690b8 #ffd27a #ffeab0 #fffdf0 #f5b055 #a8602c #2c1618 #e0382c',
   jade: '#0b4f55 #35a88a #e8f5b0 #fffde0 #6cc08e #1c7563 #04222a #ff9f43',
   lagoon: '#0a7fd0 #3fd0e0 #e9fcd8 #fffff0 #54d2cf #0f8aa6 #06304f #ff6f59',
   moss: '#32463c #8a9f6c #f3ecb4 #fffce0 #a0ad78 #4d6644 #101c16 #f0642f',
@@ -38,7 +38,7 @@ export function createPalette(mood, hueShift) {
   const [zenith, sky, horizon, light, far, middle, ink, accent] = MOODS[mood]
     .split(' ')
     .map((color) => turnHue(color, hueShift));
-  const land = chroma.scale([horizon, far, middle, ink]).domain([0, 0.25, 0.6, 1]).mode('oklab');
+  const land = scale([horizon, far, middle, ink]).domain([0, 0.25, 0.6, 1]).mode('oklab');
   /** Land fades into the horizon's haze: 0 is lost in it, 1 is the nearest silhouette. */
   const depth = (nearness) => land(nearness).hex();
   return { zenith, sky, horizon, light, ink, accent, depth };
@@ -49,7 +49,7 @@ export function turnHue(color, degrees) {
   return chroma.oklch(lightness, colorfulness, (hue || 0) + degrees).hex();
 }
 
-export const mix = (from, to, amount) => chroma.mix(from, to, amount, 'oklab').hex();
+export const mix = (from, to, amount) => interpolate(from, to, amount, 'oklab').hex();
 
 /** The nth of `count` bright colours spaced round the wheel, starting from `color`'s hue. */
 export const spectrum = (color, n, count) =>
