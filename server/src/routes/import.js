@@ -1,0 +1,60 @@
+import { LIMITS } from '@laurel/rules';
+import { list, object } from '../schemas/common.js';
+import { importRow, matchedRows, preview, unreadable } from '../schemas/import.js';
+import { BATCH_ROWS, createMatcher } from '../services/import/matcher.js';
+import { readLibrary } from '../services/import/readLibrary.js';
+import { Unreadable } from '../services/import/unreadable.js';
+
+const tags = ['import'];
+
+/** In a scope of its own, since here any content type means the file's bytes. */
+async function previewRoute(app, { match }) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+  app.setErrorHandler((thrown, _request, reply) => {
+    const error =
+      thrown.code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? new Unreadable('too_large') : thrown;
+    if (!(error instanceof Unreadable)) throw error;
+    const { statusCode, code, message, row } = error;
+    return reply.status(statusCode).send({ code, message, row });
+  });
+
+  const limit = { type: 'integer', minimum: 0, default: LIMITS.importRows };
+  app.post(
+    '/import/preview',
+    {
+      bodyLimit: LIMITS.importBytes,
+      schema: {
+        summary: "Read a CSV or a list of titles, sent as the file's bytes, and match its rows",
+        tags,
+        querystring: object({}, { limit }),
+        response: { 200: preview, 422: unreadable },
+      },
+    },
+    async ({ body = Buffer.alloc(0), query }, reply) => {
+      const { rows, leftOut } = readLibrary(body);
+      const matched = await match(rows.slice(0, query.limit), reply);
+      return { rows: matched, remaining: rows.slice(query.limit), leftOut };
+    },
+  );
+}
+
+export default async function importRoutes(app, { db, search }) {
+  const matchRows = createMatcher({ db, search });
+  const match = (rows, reply) => matchRows(rows, () => reply.raw.destroyed);
+
+  await app.register(previewRoute, { match });
+
+  app.post(
+    '/import/matches',
+    {
+      schema: {
+        summary: "Match some of a preview's remaining rows",
+        tags,
+        body: object({ rows: list(importRow, { maxItems: BATCH_ROWS }) }),
+        response: { 200: object({ rows: matchedRows }) },
+      },
+    },
+    async ({ body }, reply) => ({ rows: await match(body.rows, reply) }),
+  );
+}

@@ -1,0 +1,55 @@
+import { titleWords } from '../search/normalise.js';
+
+// Prominence is about the natural log of a game's votes, so a lead of 3 is twenty times as many.
+const CLEAR_LEAD = 3;
+const OBSCURE = 3;
+const WELL_KNOWN = 5;
+// Trackers differ by a year over regions and early access.
+const YEAR_SLACK = 1;
+
+const plusSignsIn = (title) => title.split('+').length;
+const mayBeLetterX = (title) => titleWords(title).some((word) => word === 'x' || word === '10');
+
+function isSpeltAlike(row, { game, by, prominence }) {
+  // Titles are compared without punctuation, but "N+" is not "N".
+  if (plusSignsIn(row.title) !== plusSignsIn(game.name)) return false;
+  // Nor is "Mega Man X" "Mega Man 10".
+  if (by === 'numeral' && !row.year && mayBeLetterX(row.title)) return false;
+  // Little-known editions often list their base game's title among their other names.
+  return by !== 'otherName' || prominence >= WELL_KNOWN;
+}
+
+const yearsApart = (row, { game }) => (row.year ? Math.abs(row.year - (game.year ?? Infinity)) : 0);
+
+const leads = (hit, other) => hit.prominence - other.prominence >= CLEAR_LEAD;
+
+/** The year counts first, then a main name over another; the search's own order settles the rest. */
+const closerTo = (row) => (a, b) =>
+  yearsApart(row, a) - yearsApart(row, b) || (a.by !== 'name') - (b.by !== 'name');
+
+/**
+ * Decides among the games that carry a row's title. There is a match only when no other of them
+ * could reasonably be meant: two known games of one name are left to the player.
+ *
+ * @param {import('./row.js').ImportRow} row
+ * @param {{game: object, by: 'name'|'otherName'|'numeral', prominence: number}[]} hits
+ * @returns {{match: ?object, candidates: object[]}} candidates are likeliest first
+ */
+export function chooseMatch(row, hits) {
+  const closer = closerTo(row);
+  const ordered = hits.toSorted(closer);
+  const [best, ...rivals] = ordered.filter(
+    (hit) => yearsApart(row, hit) <= YEAR_SLACK && isSpeltAlike(row, hit),
+  );
+  const beats = (rival) =>
+    closer(best, rival) < 0
+      ? !leads(rival, best)
+      : leads(best, rival) && rival.prominence < OBSCURE;
+
+  const chosen =
+    hits.find(({ game }) => game.id === row.trackerId) ?? (rivals.every(beats) ? best : undefined);
+  return {
+    match: chosen?.game ?? null,
+    candidates: ordered.filter((hit) => hit !== chosen).map(({ game }) => game),
+  };
+}

@@ -1,0 +1,66 @@
+import { LIMITS } from '@laurel/rules';
+import PQueue from 'p-queue';
+import { findGames } from '../../db/games.js';
+import { Refusal } from '../../refusal.js';
+import { chooseMatch } from './chooseMatch.js';
+
+export const BATCH_ROWS = 100;
+
+const MOST_CANDIDATES = 5;
+// Shared by every import, so that most database connections stay free for duels.
+const SEARCHES_AT_ONCE = 2;
+const IMPORTS_AT_ONCE = 16;
+// What stores add to a title: "Okami (PS2)", "Control - Ultimate Edition", "Fallout 3 GOTY".
+const LAST_PART = /\s*(?:[:([]|\s[-–—]\s)[^:([]*$|\s(?:goty|\S+ edition)$/i;
+
+/** Finds the catalogue's game for each row of an import. It writes nothing. */
+export function createMatcher({ db, search }) {
+  const searches = new PQueue({ concurrency: SEARCHES_AT_ONCE });
+  let running = 0;
+
+  async function findSimilar(title) {
+    const find = () => search.find(title.slice(0, LIMITS.queryLength), { limit: MOST_CANDIDATES });
+    return (await searches.add(find)).games;
+  }
+
+  async function suggest({ title }) {
+    const games = await findSimilar(title);
+    const shorter = title.replace(LAST_PART, '');
+    return games.length === 0 && shorter !== title ? findSimilar(shorter) : games;
+  }
+
+  async function matchBatch(rows) {
+    const identified = await findGames(db, rows.map((row) => row.igdbId).filter(Boolean));
+    const hits = await search.findByTitles(rows.map((row) => row.title));
+
+    async function matchRow(row, at) {
+      const byId = identified.find((game) => game.id === row.igdbId);
+      if (byId) return { ...row, title: row.title || byId.name, match: byId, candidates: [] };
+      if (hits[at].length === 0) return { ...row, match: null, candidates: await suggest(row) };
+      const { match, candidates } = chooseMatch(row, hits[at]);
+      return { ...row, match, candidates: candidates.slice(0, MOST_CANDIDATES) };
+    }
+    return Promise.all(rows.map(matchRow));
+  }
+
+  /**
+   * @param {import('./row.js').ImportRow[]} rows
+   * @param {() => boolean} isAbandoned stops the work once nobody is waiting for it
+   * @returns the same rows in the same order, each with its `match` and `candidates`
+   */
+  return async function matchRows(rows, isAbandoned) {
+    if (running >= IMPORTS_AT_ONCE) {
+      throw new Refusal(503, 'import_busy', 'Many imports are running. Try again shortly.');
+    }
+    running += 1;
+    try {
+      const matched = [];
+      for (let from = 0; from < rows.length && !isAbandoned(); from += BATCH_ROWS) {
+        matched.push(...(await matchBatch(rows.slice(from, from + BATCH_ROWS))));
+      }
+      return matched;
+    } finally {
+      running -= 1;
+    }
+  };
+}

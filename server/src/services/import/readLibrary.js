@@ -1,0 +1,43 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { readList } from './readList.js';
+import { findHeader, readTable } from './readTable.js';
+import { Unreadable } from './unreadable.js';
+
+// Far more than the row limit, since notes span lines. It bounds the work before rows are counted.
+const MOST_LINES = 100_000;
+const MARKDOWN_FENCE = /^```.*/gm;
+const OTHER_DOCUMENT = /^\s*(\{\s*"|\[\s*[{"]|<[?!]|<html|\{\\rtf|%PDF)/i;
+
+function decode(bytes) {
+  try {
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Unreadable(bytes.includes(0) ? 'not_text' : 'not_utf8');
+  }
+}
+
+/**
+ * Reads a tracker's export, a spreadsheet or a list of titles.
+ *
+ * @param {Uint8Array} bytes
+ * @returns {{rows: import('./row.js').ImportRow[], leftOut: {notGames: number, untitled: number}}}
+ * @throws {Unreadable}
+ */
+export function readLibrary(bytes) {
+  const lines = decode(bytes)
+    .replace(MARKDOWN_FENCE, '')
+    .trimEnd()
+    .split(/\r\n?|\n/, MOST_LINES);
+  if (lines.length === MOST_LINES) throw new Unreadable('too_many_rows');
+  const text = lines.join('\n');
+  if (text.includes('\0')) throw new Unreadable('not_text');
+  if (OTHER_DOCUMENT.test(text)) throw new Unreadable('not_csv');
+
+  const header = findHeader(text);
+  const library =
+    header?.width > 1 || header?.columns.igdbId
+      ? readTable(text, header)
+      : readList(lines.slice(header?.number), { hasHeader: Boolean(header) });
+  if (library.rows.length === 0) throw new Unreadable('no_titles');
+  return library;
+}
