@@ -19,6 +19,7 @@ export function Screen({
   title,
   subtitle,
   onBack,
+  backLabel,
   actions,
   scroll,
   flush,
@@ -48,6 +49,7 @@ export function Screen({
             title={title}
             subtitle={subtitle}
             onBack={onBack}
+            backLabel={backLabel}
             actions={actions}
             style={styles.gutters}
           />

@@ -6,7 +6,7 @@ import { Heading } from '../text/Heading.jsx';
 import { Text } from '../text/Text.jsx';
 
 /** The top of a screen: a way back, its title, its `actions`, and a line under them. */
-export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
+export function ScreenHeader({ title, subtitle, onBack, backLabel, actions, style }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, style]}>
@@ -14,7 +14,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
         {onBack && (
           <IconButton
             icon="arrow-left"
-            label={t('common.back')}
+            label={backLabel ?? t('common.back')}
             onPress={() => onBack()}
             style={styles.back}
           />
