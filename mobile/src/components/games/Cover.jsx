@@ -12,7 +12,7 @@ import { useCoverSource } from './useCoverSource.js';
  * @param {'list' | 'full'} [props.size] `full` is for slots wider than about 130 points.
  * @param {'center' | 'bottom' | 'top'} [props.align] Where art that is wider than 3:4 sits.
  * @param {string} [props.label] For a screen reader, where no title is beside the cover.
- * @param {() => void} [props.onSettled] Called once the art has loaded, or failed for good.
+ * @param {Function} [props.onSettled] Given the art's `{width, height}`, or nothing if it failed.
  */
 export const Cover = memo(function Cover({
   game,
@@ -40,9 +40,9 @@ export const Cover = memo(function Cover({
           draggable={false}
           accessible={Boolean(label)}
           accessibilityLabel={label}
-          onLoad={() => {
+          onLoad={({ source }) => {
             markLoaded();
-            onSettled?.();
+            onSettled?.(source);
           }}
           onError={() => {
             markFailed();

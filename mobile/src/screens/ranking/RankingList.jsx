@@ -1,0 +1,67 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useListPadding } from '../../components/index.js';
+import { space } from '../../theme/index.js';
+import { ListHeader } from './ListHeader.jsx';
+import { RankingRow } from './RankingRow.jsx';
+import { SettlingLine } from './SettlingLine.jsx';
+import { glideFrom, useGlides } from './useGlides.js';
+
+const HEADER = <ListHeader offersMore />;
+const SETTLING_LINE = { gameId: 'settling' };
+/** Anchoring would scroll a re-ordered list to follow whichever row was on top. */
+const UNANCHORED = { disabled: true };
+
+const keyOf = ({ gameId }) => String(gameId);
+
+function typeOf(item) {
+  if (item === SETTLING_LINE) return 'line';
+  return item.position === 1 ? 'champion' : 'row';
+}
+
+function withSettlingLine(rows) {
+  const first = rows.findIndex(({ entry }) => entry.state === 'settling');
+  return first < 0 ? rows : [...rows.slice(0, first), SETTLING_LINE, ...rows.slice(first)];
+}
+
+/** The whole ranking, one game a row. */
+export const RankingList = memo(function RankingList({ rows, onLongPress }) {
+  const { navigate } = useNavigation();
+  const list = useRef(null);
+  const items = useMemo(() => withSettlingLine(rows), [rows]);
+  const shifts = useGlides(rows);
+  const open = useCallback(({ gameId }) => navigate('Game', { gameId }), [navigate]);
+  const leadsList = rows[0].position === 1 && items[0] === SETTLING_LINE;
+  useScrollToTop(list);
+
+  function renderItem({ item }) {
+    if (item === SETTLING_LINE) return <SettlingLine leadsList={leadsList} style={styles.item} />;
+    const shift = shifts.get(item.gameId);
+    return (
+      <Animated.View style={[styles.item, shift && glideFrom(shift)]}>
+        <RankingRow row={item} onPress={open} onLongPress={onLongPress} />
+      </Animated.View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      testID="ranking-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      ListHeaderComponent={HEADER}
+      maintainVisibleContentPosition={UNANCHORED}
+      contentContainerStyle={useListPadding()}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: space.sm },
+});
