@@ -2,23 +2,41 @@ import { GAME_COLUMNS, toGame } from './games.js';
 
 const NAME = 'game_id as "gameId", position, prominence, year, name, key, parts';
 
-// Unrated matches are too many to sort, so the first found are taken. "materialized" keeps their
-// limit from tempting the planner into a table scan; the rows are still read only as needed.
-const SHORTLIST = `
-  with unrated as materialized (
-    select ${NAME} from search_names_unrated
-    where terms @@ (:unrated)::tsquery and coalesce(terms @@ (:unratedFilter)::tsquery, true)
-  )
-  (select * from unrated limit 100)
-  union
-  (select ${NAME} from search_names_rated where terms @@ (:rated)::tsquery
-   order by prominence desc limit 150)
-  union
-  (select ${NAME} from search_names_rated where terms @@ (:ratedLoose)::tsquery
-   order by prominence desc limit 40)
-  union
-  (select ${NAME} from search_names where key >= :key and key < :key || chr(1114111)
-   order by key, prominence desc limit 80)`;
+// The subquery hides a condition from the planner, which would answer a long one by table scan.
+const meetsAll = (conditions) => conditions.map(() => 'terms @@ (select ?::tsquery)').join(' and ');
+
+/** Names that start with `key`: the exact ones first, the best known of them leading. */
+export function namesStartingWith(key) {
+  return {
+    sql: `select ${NAME} from search_names where key >= ? and key < ?
+          order by key, prominence desc limit 80`,
+    bindings: [key, `${key}\u{10ffff}`],
+  };
+}
+
+/** The best-known names that meet every tsquery in `conditions`. */
+export function ratedNames(conditions, { limit = 150, leastProminence = -Infinity } = {}) {
+  return {
+    sql: `select ${NAME} from search_names_rated where ${meetsAll(conditions)} and prominence >= ?
+          order by prominence desc limit ?`,
+    bindings: [...conditions, leastProminence, limit],
+  };
+}
+
+/**
+ * Unrated matches can be too many to sort, so the first found are taken. The index is asked for
+ * `conditions` only; "materialized" keeps `filters` and the limit out of that plan, while its rows
+ * are still read only as needed.
+ */
+export function unratedNames(conditions, filters = []) {
+  return {
+    sql: `with found as materialized (
+            select * from search_names_unrated where ${meetsAll(conditions)}
+          )
+          select ${NAME} from found where ${meetsAll(filters) || 'true'} limit 100`,
+    bindings: [...conditions, ...filters],
+  };
+}
 
 export async function replaceNames(trx, gameIds, names) {
   await trx.raw('delete from search_names where game_id = any(?)', [gameIds]);
@@ -47,6 +65,7 @@ export async function findKnownWords(db, words) {
 
 /** Every title word within one typo of any of `words`, along with some that are two away. */
 export async function findSimilarWords(db, words) {
+  if (words.length === 0) return [];
   const { rows } = await db.raw(
     `select distinct word from unnest(?::text[]) as typed
      join search_words on search_word_variants(word) && search_word_variants(typed)`,
@@ -55,12 +74,13 @@ export async function findSimilarWords(db, words) {
   return rows.map((row) => row.word);
 }
 
-/** A bounded shortlist: names that start with `key`, and those meeting each tsquery given. */
-export async function findNames(
-  db,
-  { key = null, rated = null, ratedLoose = null, unrated = null, unratedFilter = null },
-) {
-  const { rows } = await db.raw(SHORTLIST, { key, rated, ratedLoose, unrated, unratedFilter });
+/** Fetches several of the selections above in one round trip. */
+export async function findNames(db, selections) {
+  if (selections.length === 0) return [];
+  const { rows } = await db.raw(
+    selections.map(({ sql }) => `(${sql})`).join(' union '),
+    selections.flatMap(({ bindings }) => bindings),
+  );
   return rows;
 }
 

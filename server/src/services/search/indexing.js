@@ -20,10 +20,11 @@ function initialsTerms(parts, rated) {
     part.map((_, at) => rated || at === 0 || (at === 1 && isMinorWord(part[0]))),
   );
   const letters = words.map((word) => (isDigits(word) ? word : word[0]));
-  const lettersAndNumbers = words.map((word) => numeralForms(word)?.[0] ?? word[0]);
+  const withNumerals = (form) => words.map((word, at) => numeralForms(word)?.[form] ?? letters[at]);
+  const spellings = [letters, withNumerals(0), withNumerals(1)];
   return words
     .slice(0, -1)
-    .flatMap((_, at) => (canStart[at] ? [letters.slice(at), lettersAndNumbers.slice(at)] : []))
+    .flatMap((_, at) => (canStart[at] ? spellings.map((initials) => initials.slice(at)) : []))
     .map((initials) => initialsTerm(initials.join('').match(/^[a-z\d]*/)[0]))
     .filter((term) => term.length > 1);
 }

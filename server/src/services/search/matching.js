@@ -14,24 +14,25 @@ const COST = {
   abbreviated: 2.5,
   initials: 0.5,
   looseInitials: 2,
+  fewInitials: 1,
   typo: 4,
   gap: 0.3,
   reordered: 0.8,
-  optionalWord: 1,
-  strayWord: 8,
+  optionalWord: 0.8,
+  strayWord: 12,
 };
 const READINGS_KEPT = 3;
+const FIGURES = /^([ivx]+|\d+)$/;
 
 function readTitle(packedParts) {
-  return unpackParts(packedParts).flatMap((words, part) =>
-    words.map((text, at) => ({
-      text,
-      part,
-      numeral: numeralForms(text),
-      minor: isMinorWord(text),
-      opensPart: at === 0 || (at === 1 && isMinorWord(words[0])),
-    })),
-  );
+  const title = [];
+  unpackParts(packedParts).forEach((words, part) => {
+    words.forEach((text, at) => {
+      const opensPart = at === 0 || (at === 1 && isMinorWord(words[0]));
+      title.push({ text, part, opensPart, numeral: numeralForms(text), minor: isMinorWord(text) });
+    });
+  });
+  return title;
 }
 
 /** The span as the title's letters from word `start` on, whole or cut short. */
@@ -61,9 +62,9 @@ function matchInitials({ text, numeral }, title, start) {
   let end = start;
   for (let at = 0; at < text.length; end += 1) {
     const word = title[end];
-    const number = word?.numeral?.find((form) => text.startsWith(form, at));
-    if (!number && (word?.text[0] !== text[at] || /^([ivx]+|\d+)$/.test(word.text)))
-      return undefined;
+    if (!word) return undefined;
+    const number = word.numeral?.find((form) => text.startsWith(form, at));
+    if (!number && (word.text[0] !== text[at] || FIGURES.test(word.text))) return undefined;
     at += number?.length ?? 1;
   }
   if (end - start < 2) return undefined;
@@ -71,12 +72,16 @@ function matchInitials({ text, numeral }, title, start) {
   // People shorten a whole title or subtitle. Other initials are mostly coincidence.
   const next = title[end];
   const closesPart = !next || next.part !== title[end - 1].part || next.numeral;
-  const doubts = [!title[start].opensPart, !closesPart, end - start === 2].filter(Boolean).length;
-  return { end, cost: COST.initials + doubts * COST.looseInitials };
+  const doubts = (title[start].opensPart ? 0 : 1) + (closesPart ? 0 : 1);
+  const lettersShort = Math.max(0, 4 - (end - start));
+  return {
+    end,
+    cost: COST.initials + doubts * COST.looseInitials + lettersShort * COST.fewInitials,
+  };
 }
 
 function matchTypo({ text, last, joined }, title, start) {
-  if (text.length < 2 || /\d/.test(text)) return undefined;
+  if (text.length < (joined ? 5 : 2) || /\d/.test(text)) return undefined;
   // The shorter the word, the likelier it is that another word was meant.
   const cost = COST.typo + Math.max(0, 5 - text.length) / 2 + (joined ? COST.spacing : 0);
   let letters = '';
@@ -106,7 +111,8 @@ function costOfSkipping(word, query, year, allowMistake) {
   if (word.optional && !isYear(word.text)) return COST.optionalWord;
   // The right year is as telling as the exact title that it spoils.
   if (word.optional && Number(word.text) === year) return -1;
-  return allowMistake && query.words.length > 1 ? COST.strayWord : undefined;
+  const leavesMostOfQuery = word.text.length * 2 < query.key.length;
+  return allowMistake && leavesMostOfQuery ? COST.strayWord : undefined;
 }
 
 function extend(reading, start, match, title) {

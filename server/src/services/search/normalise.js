@@ -1,4 +1,4 @@
-import { numeralForms } from './numerals.js';
+import { isDigits, numeralForms } from './numerals.js';
 
 // These go before Unicode normalising, which would turn them into letters.
 const STORE_MARKS = /[™®©℠℗ⓇⓒⒸⓡ]/gu;
@@ -9,7 +9,8 @@ const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd',
 const LETTERS_WITHOUT_DECOMPOSITION = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 const DOTTED_LETTERS = /(?<![\p{L}\d])\p{L}(?:\.\p{L})+(?!\p{L})/gu;
-const THOUSANDS_SEPARATOR = /(?<=\d)[,.](?=000)/g;
+const THOUSANDS_SEPARATOR = /(?<=\d)[,. ](?=000)/g;
+const K_FOR_THOUSAND = /(?<=\d\d)k\b/g;
 const PART_BREAK = /[:(~–—]| - /;
 // Chinese and Japanese are written without spaces, so each character counts as a word.
 const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]`;
@@ -36,9 +37,9 @@ export function fold(text) {
 export function titleParts(title) {
   return fold(title)
     .replaceAll("'", '')
-    .replaceAll('&', ' and ')
     .replace(DOTTED_LETTERS, (letters) => letters.replaceAll('.', ''))
     .replace(THOUSANDS_SEPARATOR, '')
+    .replace(K_FOR_THOUSAND, '000')
     .split(PART_BREAK)
     .map((part) => part.match(WORD))
     .filter(Boolean);
@@ -49,10 +50,20 @@ export const titleWords = (title) => titleParts(title).flat();
 /** Words that people add and drop without meaning another game. */
 export const isMinorWord = (word) => MINOR_WORDS.has(word);
 
-/** Words run together, except two numbers: "1 + 2" is not "12", nor "I-II" "III". */
+const wouldReadAsOneNumber = (a, b) =>
+  numeralForms(a) && numeralForms(b) && isDigits(a) === isDigits(b);
+
+/**
+ * Words run together, except two numbers: "1 + 2" is not "12", nor "I-II" "III". "And" is left
+ * out, as "&" is.
+ */
 export function keyOfWords(words) {
-  const touchesNumber = (word, at) => at > 0 && numeralForms(word) && numeralForms(words[at - 1]);
-  return words.map((word, at) => (touchesNumber(word, at) ? ` ${word}` : word)).join('');
+  return words
+    .filter((word) => word !== 'and')
+    .map((word, at, kept) =>
+      at > 0 && wouldReadAsOneNumber(kept[at - 1], word) ? ` ${word}` : word,
+    )
+    .join('');
 }
 
 /**

@@ -12,7 +12,7 @@ for (let value = 0; value <= LARGEST_ROMAN; value += 1) {
 
 export const isDigits = (word) => word[0] >= '0' && word[0] <= '9';
 
-/** Every way to write the number that `word` names, digits first, or undefined if it names none. */
+/** Every way to write the number that `word` names, as [digits, Roman, spelled], or undefined. */
 export function numeralForms(word) {
   return spellings.get(word) ?? (isDigits(word) ? [word] : undefined);
 }

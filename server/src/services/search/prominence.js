@@ -1,16 +1,14 @@
-import { titleWords } from './normalise.js';
-
 // IGDB's DLC, expansion, bundle, mod, episode, season, pack and update.
 const EXTRA_TYPES = new Set([1, 2, 3, 5, 6, 7, 13, 14]);
 // Many rows have no type, so the title has to tell.
 const EXTRA_TITLE =
-  / (edition|dlc|pack|bundle|expansion|season pass|soundtrack|demo|goty|directors cut)\b/;
+  / (edition|dlc|pack|bundle|expansion|season pass|soundtrack|demo|goty|director.s cut)\b/i;
 
 function isAddOnOrEdition(game) {
   return (
     EXTRA_TYPES.has(game.game_type) ||
     Boolean(game.version_parent_id) ||
-    EXTRA_TITLE.test(titleWords(game.name).join(' '))
+    EXTRA_TITLE.test(game.name)
   );
 }
 

@@ -1,6 +1,7 @@
 import { fold, isMinorWord, titleKey, titleWords } from './normalise.js';
 import { numeralForms } from './numerals.js';
 
+const MOST_WORDS = 16;
 const MOST_WORDS_JOINED = 4;
 
 export const isYear = (word) => /^(19[5-9]|20\d)\d$/.test(word);
@@ -27,7 +28,7 @@ function spansFrom(words, start) {
  * word n alone and then joined with the words after it.
  */
 export function parseQuery(text) {
-  const words = titleWords(text);
+  const words = titleWords(text).slice(0, MOST_WORDS);
   return {
     folded: fold(text),
     key: titleKey(text),
