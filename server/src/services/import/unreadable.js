@@ -18,7 +18,7 @@ const MESSAGES = {
 export class Unreadable extends Refusal {
   /** @param {keyof MESSAGES} code */
   constructor(code, row) {
-    super(code === 'too_many_rows' ? 413 : 422, code, MESSAGES[code](row));
+    super(code.startsWith('too_') ? 413 : 422, code, MESSAGES[code](row));
     this.row = row;
   }
 }
