@@ -6,5 +6,6 @@ export * from './src/limits.js';
 export * from './src/movement.js';
 export * from './src/order.js';
 export * from './src/pairing/index.js';
+export * from './src/reasons.js';
 export * from './src/series.js';
 export * from './src/wins.js';

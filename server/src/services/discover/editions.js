@@ -1,0 +1,62 @@
+import { keyOfWords, titleKey, titleParts } from '../search/normalise.js';
+import { numeralForms } from '../search/numerals.js';
+
+// IGDB's game types.
+const MAIN_GAME = 0;
+const BUNDLE = 3;
+const ADD_ON_TYPES = new Set([1, 2, 5, 6, 7, 13, 14]);
+
+const EDITION_WORDS =
+  /\b(edition|remaster(ed)?|remake|redux|goty|game of the year|(directors|final) cut|definitive|deluxe|complete|enhanced|anniversary|hd|dx|vr|collection|trilogy|bundle)\b/;
+const ADD_ON_WORDS =
+  /.\b(dlc|season pass|expansion|add on|soundtrack|(map|skin|character|costume|content|mission|weapons?|booster) pack)\b/;
+
+/** Whether it needs another game in order to be played. Where IGDB gives no type, the title tells. */
+export function isAddOn({ name, game_type: type }) {
+  return type == null ? ADD_ON_WORDS.test(titleParts(name).flat().join(' ')) : ADD_ON_TYPES.has(type);
+}
+
+export const isBundle = (row) => row.game_type === BUNDLE;
+
+/** What a title shares with its sequels: "Far Cry 3: Blood Dragon" gives "farcry". */
+export function stemOf(name) {
+  const [words = []] = titleParts(name);
+  const number = words.findIndex((word, at) => at > 0 && numeralForms(word));
+  return keyOfWords(number < 0 ? words : words.slice(0, number)) || name;
+}
+
+/**
+ * The titles of which this one may be an edition or an add-on, longest first. A main game has
+ * them only if its title says so: "Fallout: New Vegas" is not an edition of "Fallout".
+ */
+export function possibleBases({ name, game_type: type }) {
+  const parts = titleParts(name);
+  const words = parts.flat();
+  const subtitleStarts = parts.map((_part, at) => parts.slice(0, at).flat().length);
+  const dashAt = titleParts(name.split(/ [-–—] /)[0]).flat().length;
+
+  const bases = [];
+  for (let cut = words.length - 1; cut > 0; cut--) {
+    const rest = words.slice(cut).join(' ');
+    const atSubtitle = subtitleStarts.includes(cut);
+    // What follows is a sequel's number, unless it counts an anniversary.
+    if (!atSubtitle && numeralForms(words[cut]) && !/^\d+ (th|d)\b/.test(rest)) break;
+    const typeTells = type == null ? atSubtitle : type !== MAIN_GAME;
+    if (typeTells || cut === dashAt || EDITION_WORDS.test(rest) || ADD_ON_WORDS.test(` ${rest}`)) {
+      bases.push(keyOfWords(words.slice(0, cut)));
+    }
+  }
+  return bases;
+}
+
+/**
+ * Marks that a game has in common with its editions and add-ons, and with no other game: the ids
+ * that IGDB links, its own title, and the nearest base title that names a real game.
+ * @param {import('./shelf.js').Item} item
+ * @param {Map<string, import('./shelf.js').Item>} byTitle
+ */
+export function familyOf(item, byTitle) {
+  const nearest = item.bases.findIndex((title) => byTitle.has(title));
+  const own = [...item.linkedIds, item.title];
+  return nearest < 0 ? own : [...own, ...familyOf(byTitle.get(item.bases[nearest]), byTitle)];
+}
