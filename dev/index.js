@@ -3,6 +3,7 @@ import storage from '@react-native-async-storage/async-storage';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { GradientText } from './device/GradientText.jsx';
 import './device/page.css';
+import { filePicker } from './device/filePicker.js';
 import { secrets } from './device/secrets.js';
 import { sharing } from './device/sharing.js';
 
@@ -16,6 +17,7 @@ if (!isSignInPopup) {
     storage,
     secrets,
     sharing,
+    filePicker,
     GradientText,
   });
 }

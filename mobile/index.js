@@ -1,6 +1,7 @@
 import storage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { GradientText } from './native/GradientText.jsx';
+import { filePicker } from './native/filePicker.js';
 import { secrets } from './native/secrets.js';
 import { sharing } from './native/sharing.js';
 import { startApp } from './src/App.jsx';
@@ -10,5 +11,6 @@ startApp({
   storage,
   secrets,
   sharing,
+  filePicker,
   GradientText,
 });
