@@ -1,7 +1,7 @@
 import { applyEvents } from '@laurel/rules';
 import { selectGame } from '../catalogue/selectors.js';
 import { eventsRecorded } from './actions.js';
-import { selectAccount, selectRanking } from './selectors.js';
+import { selectAccount } from './selectors.js';
 
 const FULL_LISTS = ['collection_full', 'waiting_full'];
 
@@ -63,9 +63,8 @@ export const recordGlanceAnswers = (answers) => (dispatch, getState) => {
 
 export const changeSettings = (changes) => record({ type: 'settings', changes });
 
-/** Makes the present order the one that arrows compare with. */
-export const takeSnapshot = () => (dispatch, getState) => {
-  const gameIds = selectRanking(getState()).map(({ gameId }) => gameId);
+/** Makes the order that the player last saw the one that arrows compare with. */
+export const takeSnapshot = (gameIds) => (dispatch, getState) => {
   const seen = selectAccount(getState()).snapshot?.gameIds ?? [];
   if (gameIds.join() !== seen.join()) dispatch(record({ type: 'snapshot', gameIds }));
 };

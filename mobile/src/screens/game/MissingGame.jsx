@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, Skeleton } from '../../components/index.js';
+import { space } from '../../theme/index.js';
+
+/** A game that the phone does not have: on its way, unreachable, or not in the catalogue. */
+export function MissingGame({ failure, onRetry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (failure === 'refused') {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t('game.unknown.title')}
+        message={t('game.unknown.message')}
+      >
+        <Button
+          label={t('common.tabs.search')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
+        />
+      </EmptyState>
+    );
+  }
+  if (failure) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('game.unreachable.title')}
+        message={t('game.unreachable.message')}
+      >
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.loading}>
+      <Skeleton width={204} height={272} />
+      <Skeleton width={220} height={32} rounded />
+      <Skeleton width={260} height={18} rounded />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { alignItems: 'center', gap: space.md },
+});
