@@ -6,6 +6,8 @@ import { readSettings } from '@laurel/server/src/settings.js';
 import getPort from 'get-port';
 import { startCatalogueStandIn } from './catalogue/index.js';
 import { createScratchDatabase } from './database.js';
+import { withDiscoverSwitch } from './discover/index.js';
+import { discoverSwitchRoutes } from './discover/routes.js';
 import { startSignInStandIn } from './sign-in/index.js';
 
 /**
@@ -38,12 +40,19 @@ export async function startStack({ databaseUrl, port, webUrl, catalogue, setting
     ...given,
   });
 
-  const server = await createServer(settings, (context) => ({
-    ...createServices(context),
-    providers: createProviders({ settings, endpoints: signIn.endpoints }),
-  }));
+  let discover;
+  const server = await createServer(settings, (context) => {
+    const services = createServices(context);
+    discover = withDiscoverSwitch(services.recommender, context);
+    return {
+      ...services,
+      recommender: discover.recommender,
+      providers: createProviders({ settings, endpoints: signIn.endpoints }),
+    };
+  });
   // Only a browser asks for this, so the release has none.
   await server.app.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
+  await server.app.register(discoverSwitchRoutes, discover);
   await server.listen();
 
   return {
@@ -52,6 +61,7 @@ export async function startStack({ databaseUrl, port, webUrl, catalogue, setting
     settings,
     catalogueStandIn,
     signIn,
+    discover,
     async close() {
       await server.close();
       await Promise.all([catalogueStandIn?.close(), signIn.close(), scratch?.drop()]);

@@ -7,7 +7,8 @@ import { createGunzip } from 'node:zlib';
 const FILES = ['games.jsonl.gz', 'top.jsonl.gz', 'reference.json', 'covers/index.json'];
 
 const readJson = async (file) => JSON.parse(await readFile(file, 'utf8'));
-const linesOf = (file) => createInterface({ input: createReadStream(file).pipe(createGunzip()) });
+export const linesOf = (file) =>
+  createInterface({ input: createReadStream(file).pipe(createGunzip()) });
 
 /** Reads a copy of IGDB's data from a folder laid out as docs/catalogue.md describes. */
 export async function readDirectory(directory) {

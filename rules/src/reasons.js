@@ -56,7 +56,7 @@ const TRAITS = { genre: GENRES, theme: THEMES };
 
 const SENTENCES = {
   en: ({ title, position, trait }) => {
-    const yours = `${title}, your No. ${position}`;
+    const yours = `${title}, your No.\u00a0${position}`;
     return {
       series: `Same series as ${yours}`,
       franchise: `Same franchise as ${yours}`,
@@ -68,7 +68,7 @@ const SENTENCES = {
     };
   },
   'es-ES': ({ title, position, trait }) => {
-    const yours = `${title}, tu n.º ${position}`;
+    const yours = `${title}, tu n.º\u00a0${position}`;
     return {
       series: `De la misma saga que ${yours}`,
       franchise: `De la misma franquicia que ${yours}`,

@@ -19,6 +19,7 @@ const serverSettings = {
     TRUSTED_PROXIES: { type: 'string', default: 'loopback, uniquelocal' },
     REQUESTS_PER_MINUTE: count(1200),
     SIGN_INS_PER_MINUTE: count(300),
+    DISCOVER_PER_MINUTE: count(120),
     LOG_LEVEL: { enum: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' },
   },
 };

@@ -1,5 +1,6 @@
 import { createCatalogue } from './catalogue/index.js';
 import { createCovers } from './covers/index.js';
+import { createRecommender } from './discover/index.js';
 import { createSearch } from './search/index.js';
 import { createProviders } from './sign-in/index.js';
 
@@ -13,6 +14,7 @@ export function createServices(context) {
     search,
     catalogue: createCatalogue({ ...context, onGamesSaved: search.indexGames }),
     covers: createCovers(context),
+    recommender: createRecommender(context),
     providers: createProviders(context),
   };
 }

@@ -57,7 +57,12 @@ export function chooseCards(knowledge, player) {
     while (pile.length > 0) {
       const item = shelf.items[pile.pop()];
       if (!sieve.passes(item)) continue;
-      const because = explain(knowledge, taste, item, cards.map((card) => card.because));
+      const because = explain(
+        knowledge,
+        taste,
+        item,
+        cards.map((card) => card.because),
+      );
       if (!because) continue;
       sieve.noteDealt(item);
       return { gameId: item.id, because };

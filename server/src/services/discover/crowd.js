@@ -120,7 +120,8 @@ export function createCrowd(rankings, { items, slots }) {
       const suggestions = new Map();
       if (!paired.includes(1)) return suggestions;
       solve(multiply, diagonal, target).forEach((value, slot) => {
-        if (paired[slot] && !target[slot]) suggestions.set(slot, Math.max(0, -value * diagonal[slot]));
+        if (paired[slot] && !target[slot])
+          suggestions.set(slot, Math.max(0, -value * diagonal[slot]));
       });
       return suggestions;
     },

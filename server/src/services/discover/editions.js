@@ -1,28 +1,31 @@
-import { keyOfWords, titleKey, titleParts } from '../search/normalise.js';
+import { ADD_ON_TYPES, GAME_TYPE } from '../catalogue/gameTypes.js';
+import { keyOfWords, titleParts } from '../search/normalise.js';
 import { numeralForms } from '../search/numerals.js';
-
-// IGDB's game types.
-const MAIN_GAME = 0;
-const BUNDLE = 3;
-const ADD_ON_TYPES = new Set([1, 2, 5, 6, 7, 13, 14]);
 
 const EDITION_WORDS =
   /\b(edition|remaster(ed)?|remake|redux|goty|game of the year|(directors|final) cut|definitive|deluxe|complete|enhanced|anniversary|hd|dx|vr|collection|trilogy|bundle)\b/;
 const ADD_ON_WORDS =
   /.\b(dlc|season pass|expansion|add on|soundtrack|(map|skin|character|costume|content|mission|weapons?|booster) pack)\b/;
+const OTHER_NUMBERS = /^(episode|chapter|part|season|pack|vol|volume|year) | (th|d)$/;
 
 /** Whether it needs another game in order to be played. Where IGDB gives no type, the title tells. */
 export function isAddOn({ name, game_type: type }) {
-  return type == null ? ADD_ON_WORDS.test(titleParts(name).flat().join(' ')) : ADD_ON_TYPES.has(type);
+  return type == null
+    ? ADD_ON_WORDS.test(titleParts(name).flat().join(' '))
+    : ADD_ON_TYPES.includes(type);
 }
 
-export const isBundle = (row) => row.game_type === BUNDLE;
+export const isBundle = (row) => row.game_type === GAME_TYPE.bundle;
 
 /** What a title shares with its sequels: "Far Cry 3: Blood Dragon" gives "farcry". */
 export function stemOf(name) {
   const [words = []] = titleParts(name);
   const number = words.findIndex((word, at) => at > 0 && numeralForms(word));
   return keyOfWords(number < 0 ? words : words.slice(0, number)) || name;
+}
+
+function numbersASequel(words, at) {
+  return numeralForms(words[at]) && !OTHER_NUMBERS.test(words.slice(at - 1, at + 2).join(' '));
 }
 
 /**
@@ -39,9 +42,8 @@ export function possibleBases({ name, game_type: type }) {
   for (let cut = words.length - 1; cut > 0; cut--) {
     const rest = words.slice(cut).join(' ');
     const atSubtitle = subtitleStarts.includes(cut);
-    // What follows is a sequel's number, unless it counts an anniversary.
-    if (!atSubtitle && numeralForms(words[cut]) && !/^\d+ (th|d)\b/.test(rest)) break;
-    const typeTells = type == null ? atSubtitle : type !== MAIN_GAME;
+    if (!atSubtitle && numbersASequel(words, cut)) break;
+    const typeTells = type == null ? atSubtitle : type !== GAME_TYPE.main;
     if (typeTells || cut === dashAt || EDITION_WORDS.test(rest) || ADD_ON_WORDS.test(` ${rest}`)) {
       bases.push(keyOfWords(words.slice(0, cut)));
     }

@@ -14,7 +14,8 @@ function likeness({ traits }, yours, item) {
     const { rarity, lengthOf } = traits[kind];
     const common = shared(yours, item, kind).filter((traitId) => canWordTrait(kind, traitId));
     for (const traitId of common) {
-      link.strength += (TELLING.likeness * rarity(traitId)) / (2 * lengthOf(yours) * lengthOf(item));
+      link.strength +=
+        (TELLING.likeness * rarity(traitId)) / (2 * lengthOf(yours) * lengthOf(item));
       if (rarity(traitId) > rarest) Object.assign(link, { kind, traitId });
       rarest = Math.max(rarest, rarity(traitId));
     }

@@ -66,7 +66,10 @@ function eraOf(taste) {
 export function scoreShelf({ shelf, crowd }, taste, suggestions) {
   const trust = suggestions.size / (suggestions.size + SUGGESTIONS_FOR_HALF_TRUST);
   const weight = Object.fromEntries(
-    Object.entries(WEIGHTS).map(([name, [alone, backed]]) => [name, alone + trust * (backed - alone)]),
+    Object.entries(WEIGHTS).map(([name, [alone, backed]]) => [
+      name,
+      alone + trust * (backed - alone),
+    ]),
   );
 
   const reaches = reach(shelf, taste);
@@ -84,8 +87,10 @@ export function scoreShelf({ shelf, crowd }, taste, suggestions) {
   for (const kind of TRAIT_KINDS) {
     const cosines = likeness(shelf, taste, kind);
     const worth = weight[kind];
-    for (let slot = 0; slot < scores.length; slot++) scores[slot] += worth * Math.sqrt(cosines[slot]);
+    for (let slot = 0; slot < scores.length; slot++)
+      scores[slot] += worth * Math.sqrt(cosines[slot]);
   }
-  for (const [slot, strength] of suggestions) scores[slot] += weight.suggested * Math.sqrt(strength);
+  for (const [slot, strength] of suggestions)
+    scores[slot] += weight.suggested * Math.sqrt(strength);
   return scores;
 }

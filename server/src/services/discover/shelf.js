@@ -50,9 +50,10 @@ function indexTrait(items, kind) {
 /**
  * The games that cards are chosen from, indexed by trait. A game's place in `items` is its slot,
  * and every array of scores is laid out by slot.
- * @param {Item[]} items Best known first.
+ * @param {Item[]} unsorted
  */
-export function createShelf(items) {
+export function createShelf(unsorted) {
+  const items = unsorted.toSorted((a, b) => b.ratingCount - a.ratingCount || a.id - b.id);
   // Of two games with one title, the better known is the one that editions are named after.
   const byTitle = new Map(items.map((item) => [item.title, item]).reverse());
   return {
