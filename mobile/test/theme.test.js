@@ -38,6 +38,7 @@ test('text keeps 4.5:1 on the brightest ground, whatever colour a cover has', ()
     'primary',
     'tertiary',
     'error',
+    'fresh',
     'success',
     'warning',
   ];

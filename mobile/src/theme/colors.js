@@ -58,6 +58,7 @@ export function colorsFor(seed) {
     onSurfaceVariant: hexFromArgb(scheme.onSurfaceVariant),
     outline: hexFromArgb(scheme.outline),
     error: hexFromArgb(scheme.error),
+    fresh: '#9fdbe0',
     success: '#8ee6a4',
     warning: '#f0c36b',
     glow: hexOf(hue, chroma / 2, 26),

@@ -6,6 +6,7 @@ const ROLES = {
   accent: 'primary',
   companion: 'tertiary',
   onAccent: 'onPrimary',
+  fresh: 'fresh',
   success: 'success',
   warning: 'warning',
   danger: 'error',

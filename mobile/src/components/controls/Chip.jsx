@@ -18,14 +18,16 @@ export function Chip({ label, icon, selected, outlined = true, onPress, style, .
       style={[styles.pill, outlined && !selected && { borderColor: colors.border }]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text
-        tone={tone}
-        weight={selected ? 'semibold' : 'regular'}
-        maxFontSizeMultiplier={1.5}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {label != null && (
+        <Text
+          tone={tone}
+          weight={selected ? 'semibold' : 'regular'}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Pill>
   );
   if (!onPress)

@@ -12,7 +12,7 @@ export function describeMovement(t, movement) {
 export function MovementPill({ movement, style }) {
   const { t } = useTranslation();
   if (!movement) return null;
-  if (movement === 'new') return <Tag tone="companion" label={t('common.new')} style={style} />;
+  if (movement === 'new') return <Tag tone="fresh" label={t('common.new')} style={style} />;
   return (
     <Tag
       accessible

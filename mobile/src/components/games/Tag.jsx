@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTone, withAlpha } from '../../theme/index.js';
+import { space, useTone, withAlpha } from '../../theme/index.js';
 import { Icon } from '../text/Icon.jsx';
 import { Text } from '../text/Text.jsx';
+
+const HEIGHT = 22;
 
 /** A small label beside a game: tinted with a `tone`, or dashed for something not yet firm. */
 export function Tag({ label, icon, tone, style, ...viewProps }) {
@@ -27,13 +29,13 @@ export function Tag({ label, icon, tone, style, ...viewProps }) {
 
 const styles = StyleSheet.create({
   tag: {
-    minHeight: 22,
+    minHeight: HEIGHT,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: HEIGHT / 2,
   },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
   label: { flexShrink: 1 },

@@ -67,7 +67,7 @@ export function Screen({
       </View>
       {footer && (
         <FloatingBar>
-          <View style={styles.body}>{footer}</View>
+          <View style={styles.footer}>{footer}</View>
         </FloatingBar>
       )}
     </View>
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
   gutters: { paddingHorizontal: layout.gutter },
   scrolled: { flexGrow: 1, gap: space.md },
   body: { flex: 1 },
+  footer: { flex: 1, paddingHorizontal: space.xs },
 });

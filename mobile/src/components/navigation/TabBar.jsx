@@ -42,6 +42,7 @@ export function TabBar({ state, descriptors, navigation }) {
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
+          style={isNarrow && styles.narrowLabel}
         >
           {title}
         </Text>
@@ -69,6 +70,7 @@ export function TabBar({ state, descriptors, navigation }) {
 const styles = StyleSheet.create({
   tabs: { flex: 1, height: layout.bar, flexDirection: 'row', padding: space.xs },
   narrowTabs: { marginHorizontal: -space.xs },
+  narrowLabel: { fontSize: 10 },
   tab: {
     flexGrow: 1,
     minWidth: layout.touch,

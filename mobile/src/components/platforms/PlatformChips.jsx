@@ -6,6 +6,8 @@ import { layout, space } from '../../theme/index.js';
 import { Chip } from '../controls/Chip.jsx';
 import { useColumnWidth } from '../navigation/useColumnWidth.js';
 
+const PICKER_WIDTH = layout.touch + space.sm;
+
 /** The chips of a `usePlatformFilter`, and the way to the picker. They scroll from edge to edge. */
 export function PlatformChips({ filter, style }) {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function PlatformChips({ filter, style }) {
 
   // A remembered filter must be in view, or the list would seem to have lost games.
   function bringIntoView({ nativeEvent: { layout: chip } }) {
-    const overflow = chip.x + chip.width - columnWidth;
+    const overflow = PICKER_WIDTH + chip.x + chip.width - columnWidth;
     if (overflow > 0) scroller.current?.scrollTo({ x: overflow + layout.touch, animated: false });
   }
 
@@ -32,6 +34,11 @@ export function PlatformChips({ filter, style }) {
       style={[styles.scroller, style]}
       contentContainerStyle={[styles.chips, styles.gutters]}
     >
+      <Chip
+        icon="tune-variant"
+        aria-label={t('platforms.choose')}
+        onPress={() => navigation.navigate('Platforms')}
+      />
       <View role="radiogroup" aria-label={t('platforms.filter')} style={styles.chips}>
         {options.map(({ value, label }) => (
           <Chip
@@ -43,11 +50,6 @@ export function PlatformChips({ filter, style }) {
           />
         ))}
       </View>
-      <Chip
-        icon="tune-variant"
-        label={t(filter.hasOwned ? 'platforms.edit' : 'platforms.choose')}
-        onPress={() => navigation.navigate('Platforms')}
-      />
     </ScrollView>
   );
 }
