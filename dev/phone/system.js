@@ -1,5 +1,7 @@
 /** What a phone's system does for the app: it starts it, and passes it links and pressed actions. */
 
+import { pathOf } from '@laurel/mobile/src/services/glance/links.js';
+
 const RUNNING = 'laurel-is-running';
 let appTab = null;
 
@@ -24,7 +26,7 @@ export async function openApp(link) {
     appTab?.focus();
     return 'warm';
   }
-  appTab = window.open(`${location.origin}/${link.replace(/^\w+:\/*/, '')}`);
+  appTab = window.open(pathOf(link));
   return 'cold';
 }
 

@@ -1,5 +1,5 @@
 import { Wreath } from '@laurel/mobile/src/components/index.js';
-import { SCHEME } from '@laurel/mobile/src/services/glance/links.js';
+import { linkTo } from '@laurel/mobile/src/services/glance/links.js';
 import { useState } from 'react';
 import { useLongPress } from './useLongPress.js';
 
@@ -12,7 +12,7 @@ export function AppIcon({ menu, onOpen }) {
     onOpen(link);
   }
   const press = useLongPress({
-    onTap: () => open(`${SCHEME}://`),
+    onTap: () => open(linkTo.app()),
     onLongPress: () => setShowsMenu(true),
   });
 

@@ -5,7 +5,7 @@ import { AddMoreScreen } from './add-more/index.jsx';
 import { ExportScreen } from './export/index.jsx';
 import { GameScreen } from './game/index.jsx';
 import { ImportScreen } from './import/index.jsx';
-import { linking, signedOutLinking } from './linking.js';
+import { signedOutLinking } from './linking.js';
 import { NotMeasuredScreen } from './not-measured/index.jsx';
 import { OnboardingScreen } from './onboarding/index.jsx';
 import { PlatformsScreen } from './platforms/index.jsx';
@@ -13,6 +13,7 @@ import { ResultsScreen } from './results/index.jsx';
 import { SeriesScreen } from './series/index.jsx';
 import { SignInScreen } from './sign-in/index.jsx';
 import { Tabs } from './Tabs.jsx';
+import { useLinking } from './useLinking.js';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -32,8 +33,9 @@ export function SignedOutNavigation() {
  * player where they are. Children sit inside the container, where they can navigate.
  */
 export function SignedInNavigation({ needsOnboarding, children }) {
+  const linked = useLinking({ needsOnboarding });
   return (
-    <NavigationRoot linking={linking}>
+    <NavigationRoot {...linked}>
       <Stack.Navigator
         initialRouteName={needsOnboarding ? 'Onboarding' : 'Tabs'}
         screenOptions={SCREEN_OPTIONS}

@@ -1,27 +1,33 @@
-import { getStateFromPath } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { LIMITS } from '@laurel/rules';
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+import { isDuel } from '../services/glance/answers.js';
+import { linkTo } from '../services/glance/links.js';
+import { matchSpokenName } from '../services/glance/spokenName.js';
+import { selectEntry } from '../store/account/selectors.js';
+import { selectGame } from '../store/catalogue/selectors.js';
+import { selectIsAnswered, selectOwnedGames } from '../store/glance/selectors.js';
 
-/** Steps of a flow. They have an address so that Back works, but nothing can open them by it. */
-const TRANSIENT = /^\/?(series|welcome)\b/;
+const TABS = {
+  Ranking: 'ranking',
+  Duel: { path: 'duel', stringify: { pair: ({ id }) => id } },
+  Discover: 'discover',
+  Waiting: 'waiting',
+  You: 'you',
+  Search: 'search',
+};
+
+/** Links reach the screens through `useLinking`, so the containers do not also listen for them. */
+const ADDRESSES_ONLY = { prefixes: [linkTo.app()], getInitialURL: () => null, subscribe: () => {} };
 
 export const linking = {
-  prefixes: [createURL('/')],
+  ...ADDRESSES_ONLY,
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: {
-        screens: {
-          Ranking: 'ranking',
-          Duel: 'duel',
-          Discover: 'discover',
-          Waiting: 'waiting',
-          You: 'you',
-          Search: 'search',
-        },
-      },
+      Tabs: { screens: TABS },
       Onboarding: 'welcome',
       AddMore: 'add',
-      Game: { path: 'game/:gameId', parse: { gameId: Number } },
+      Game: 'game/:gameId?',
       Series: 'series',
       NotMeasured: 'not-measured',
       Platforms: 'platforms',
@@ -31,9 +37,65 @@ export const linking = {
       Results: 'results',
     },
   },
-  getStateFromPath: (path, config) =>
-    TRANSIENT.test(path) ? undefined : getStateFromPath(path, config),
 };
 
 /** Signed out there is one screen, so the last account's address does not linger. */
-export const signedOutLinking = { prefixes: linking.prefixes, config: { screens: { SignIn: '' } } };
+export const signedOutLinking = { ...ADDRESSES_ONLY, config: { screens: { SignIn: '' } } };
+
+/** The app itself, the end of a sign-in, and steps of a flow, which have an address only for Back. */
+const LEADS_NOWHERE = /^\/*((signed-in|series|welcome)\b|$)/;
+const DUEL_FOCUSES = ['unlock', 'settling', 'cutoff'];
+const RANKING = { name: 'Ranking' };
+
+const textOf = (param) =>
+  String(param ?? '')
+    .trim()
+    .slice(0, LIMITS.queryLength);
+const gameIdOf = (param) => (/^[1-9]\d{0,8}$/.test(param) ? Number(param) : null);
+
+/** Anyone can send the app a link, so a screen gets only the params that are checked here. */
+const WITH_PARAMS = {
+  Search: ({ q }) => ({ name: 'Search', params: textOf(q) ? { q: textOf(q) } : undefined }),
+
+  Game({ gameId, name }, { state }) {
+    const id = gameIdOf(gameId) ?? matchSpokenName(textOf(name), selectOwnedGames(state))?.id;
+    return id ? { name: 'Game', params: { gameId: id } } : WITH_PARAMS.Search({ q: name });
+  },
+
+  Duel({ id, a, b, focus, ...params }, { state, uid }) {
+    const [aId, bId] = [a, b].map(gameIdOf);
+    const newIds = [aId, bId].filter((gameId) => !selectEntry(state, gameId));
+    const pair = { id, aId, bId, newIds };
+    const isOpen =
+      isDuel(pair) &&
+      params.uid === uid &&
+      !selectIsAnswered(state, id) &&
+      newIds.every((gameId) => gameId === gameIdOf(params.new) && selectGame(state, gameId));
+    if (isOpen) return { name: 'Duel', params: { pair } };
+    return { name: 'Duel', params: DUEL_FOCUSES.includes(focus) ? { focus } : undefined };
+  },
+};
+
+function routeAt(path) {
+  try {
+    const parsed = getStateFromPath(path, linking.config);
+    return parsed ? findFocusedRoute(parsed) : RANKING;
+  } catch {
+    // A broken percent escape.
+    return RANKING;
+  }
+}
+
+/**
+ * The screens that a link's path opens for an account, or undefined if it asks for none.
+ * @param {string} path
+ * @param {{state: object, uid: string}} account
+ */
+export function stateForPath(path, account) {
+  if (LEADS_NOWHERE.test(path)) return undefined;
+  const { name, params = {} } = routeAt(path);
+  const route = WITH_PARAMS[name]?.(params, account) ?? { name };
+  return route.name in TABS
+    ? { routes: [{ name: 'Tabs', state: { routes: [route] } }] }
+    : { index: 1, routes: [{ name: 'Tabs' }, route] };
+}

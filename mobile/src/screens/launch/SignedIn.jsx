@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { GlanceBridge } from '../../components/glance/GlanceBridge.jsx';
 import { selectAccount, selectIsLoaded } from '../../store/account/selectors.js';
 import { closeRerank } from '../../store/account/series.js';
 import { useSyncTriggers } from '../../store/sync/useSyncTriggers.js';
@@ -20,6 +21,7 @@ function LoadedAccount() {
   return (
     <SignedInNavigation needsOnboarding={needsOnboarding}>
       <Upkeep />
+      <GlanceBridge />
     </SignedInNavigation>
   );
 }

@@ -17,7 +17,7 @@ export function createInbox(storage) {
     },
 
     /**
-     * One account's answers, oldest first. Those of an expired session wait for its owner.
+     * One account's answers. Those of an expired session wait for its owner.
      * @returns {import('./answers.js').Answer[]}
      */
     read(uid) {
@@ -25,8 +25,7 @@ export function createInbox(storage) {
         .keys()
         .filter((key) => key.startsWith(ANSWER_PREFIX))
         .map((key) => storage.get(key))
-        .filter((answer) => isAnswer(answer) && answer.uid === uid)
-        .sort((a, b) => a.at - b.at);
+        .filter((answer) => isAnswer(answer) && answer.uid === uid);
     },
 
     remove(duelIds) {

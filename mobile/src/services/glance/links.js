@@ -5,6 +5,7 @@ const link = (path, query) =>
 
 /** The deep links that the widget, the notification and the shortcuts open. */
 export const linkTo = {
+  app: () => link(''),
   ranking: () => link('ranking'),
   results: () => link('results'),
   game: (gameId) => link(`game/${gameId}`),
@@ -13,6 +14,8 @@ export const linkTo = {
   /** @param {import('./answers.js').Duel} duel */
   duel: ({ id, uid, aId, bId, newIds }) => link('duel', { id, uid, a: aId, b: bId, new: newIds }),
 };
+
+export const pathOf = (url) => url.replace(/^\w+:\/*/, '/');
 
 /**
  * Links from every source on their way to the screens. The latest is held while nobody listens,
