@@ -6,12 +6,18 @@ import './device/page.css';
 import { filePicker } from './device/filePicker.js';
 import { secrets } from './device/secrets.js';
 import { sharing } from './device/sharing.js';
+import { startPhonePage } from './phone/index.js';
+import { glanceServices } from './phone/services.js';
+import { receiveLinks } from './phone/system.js';
 
 // Tests share one build between servers on different ports, so they name theirs on the page.
 const apiUrl = globalThis.LAUREL_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 const isSignInPopup = maybeCompleteAuthSession().type === 'success';
 
-if (!isSignInPopup) {
+if (location.pathname === '/phone') {
+  startPhonePage({ apiUrl });
+} else if (!isSignInPopup) {
+  receiveLinks(glanceServices.links);
   startApp({
     apiUrl,
     storage,
@@ -19,5 +25,6 @@ if (!isSignInPopup) {
     sharing,
     filePicker,
     GradientText,
+    ...glanceServices,
   });
 }

@@ -1,5 +1,6 @@
 import storage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { glanceServices } from './native/glance.js';
 import { GradientText } from './native/GradientText.jsx';
 import { filePicker } from './native/filePicker.js';
 import { secrets } from './native/secrets.js';
@@ -13,4 +14,5 @@ startApp({
   sharing,
   filePicker,
   GradientText,
+  ...glanceServices,
 });
