@@ -17,6 +17,7 @@ export { SyncStatus } from './feedback/SyncStatus.jsx';
 export { ToastHost } from './feedback/ToastHost.jsx';
 export { useAnnouncement } from './feedback/useAnnouncement.js';
 export { Cover } from './games/Cover.jsx';
+export { CoverShelf } from './games/CoverShelf.jsx';
 export { GameRow } from './games/GameRow.jsx';
 export { describeMovement, MovementPill } from './games/MovementPill.jsx';
 export { RemoveGameDialog } from './games/RemoveGameDialog.jsx';

@@ -17,6 +17,7 @@ import checkboxBlankCircleOutline from '@iconify-icons/mdi/checkbox-blank-circle
 import chevronDown from '@iconify-icons/mdi/chevron-down.js';
 import chevronRight from '@iconify-icons/mdi/chevron-right.js';
 import chevronUp from '@iconify-icons/mdi/chevron-up.js';
+import clipboardTextOutline from '@iconify-icons/mdi/clipboard-text-outline.js';
 import close from '@iconify-icons/mdi/close.js';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline.js';
 import cloudUploadOutline from '@iconify-icons/mdi/cloud-upload-outline.js';
@@ -81,6 +82,7 @@ export const ICONS = {
   'chevron-down': chevronDown,
   'chevron-right': chevronRight,
   'chevron-up': chevronUp,
+  'clipboard-text-outline': clipboardTextOutline,
   close,
   'cloud-off-outline': cloudOffOutline,
   'cloud-upload-outline': cloudUploadOutline,
