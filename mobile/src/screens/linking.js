@@ -3,9 +3,7 @@ import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { isDuel } from '../services/glance/answers.js';
 import { linkTo } from '../services/glance/links.js';
 import { matchSpokenName } from '../services/glance/spokenName.js';
-import { selectEntry } from '../store/account/selectors.js';
-import { selectGame } from '../store/catalogue/selectors.js';
-import { selectIsAnswered, selectOwnedGames } from '../store/glance/selectors.js';
+import { selectOwnedGames } from '../store/glance/selectors.js';
 
 const TABS = {
   Ranking: 'ranking',
@@ -62,16 +60,10 @@ const WITH_PARAMS = {
     return id ? { name: 'Game', params: { gameId: id } } : WITH_PARAMS.Search({ q: name });
   },
 
-  Duel({ id, a, b, focus, ...params }, { state, uid }) {
-    const [aId, bId] = [a, b].map(gameIdOf);
-    const newIds = [aId, bId].filter((gameId) => !selectEntry(state, gameId));
-    const pair = { id, aId, bId, newIds };
-    const isOpen =
-      isDuel(pair) &&
-      params.uid === uid &&
-      !selectIsAnswered(state, id) &&
-      newIds.every((gameId) => gameId === gameIdOf(params.new) && selectGame(state, gameId));
-    if (isOpen) return { name: 'Duel', params: { pair } };
+  Duel({ id, a, b, focus, ...params }, { uid }) {
+    const [aId, bId, newId] = [a, b, params.new].map(gameIdOf);
+    const pair = { id, aId, bId, newIds: [aId, bId].filter((gameId) => gameId === newId) };
+    if (isDuel(pair) && params.uid === uid) return { name: 'Duel', params: { pair } };
     return { name: 'Duel', params: DUEL_FOCUSES.includes(focus) ? { focus } : undefined };
   },
 };

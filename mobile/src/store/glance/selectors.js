@@ -23,8 +23,6 @@ export function selectPairingKey(state) {
   ]);
 }
 
-export const selectIsAnswered = (state, duelId) => state.outbox.glanceIds.includes(duelId);
-
 /** The results with each row's game, less any whose games have been removed since. */
 export const selectResults = createSelector(
   [(state) => state.glance.results, selectKeptGames],
