@@ -86,7 +86,7 @@ export function Poster({ ref, rows, duelCount, ratios, onCoverSettled }) {
 const styles = StyleSheet.create({
   poster: {
     width: pixels(POSTER_WIDTH),
-    gap: pixels(24),
+    gap: pixels(32),
     paddingHorizontal: pixels(POSTER_MARGIN),
     paddingVertical: pixels(56),
   },

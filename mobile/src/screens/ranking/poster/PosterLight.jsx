@@ -28,7 +28,7 @@ export const PosterLight = memo(function PosterLight() {
     <View style={styles.ground}>
       <Gradient
         {...DOWNWARDS}
-        colors={[colors.background, colors.sideGlow]}
+        colors={[colors.background, colors.background, colors.sideGlow]}
         style={StyleSheet.absoluteFill}
       />
       <View>
@@ -39,9 +39,9 @@ export const PosterLight = memo(function PosterLight() {
         >
           <Defs>
             <RadialGradient id="posterLight" gradientUnits="userSpaceOnUse" {...SOURCE}>
-              <Stop offset={0} stopColor={colors.primary} stopOpacity={0.4} />
-              <Stop offset={0.45} stopColor={colors.primary} stopOpacity={0.13} />
-              <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
+              <Stop offset={0} stopColor={colors.primary} stopOpacity={0.75} />
+              <Stop offset={0.4} stopColor={colors.primaryContainer} stopOpacity={0.5} />
+              <Stop offset={1} stopColor={colors.primaryContainer} stopOpacity={0} />
             </RadialGradient>
           </Defs>
           <Rect width={POSTER_WIDTH} height={HEIGHT} fill="url(#posterLight)" />
@@ -53,5 +53,6 @@ export const PosterLight = memo(function PosterLight() {
 });
 
 const styles = StyleSheet.create({
-  ground: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // It bleeds past the edges, since a capture rounds its size up to whole points.
+  ground: { position: 'absolute', inset: -1, alignItems: 'center', overflow: 'hidden' },
 });

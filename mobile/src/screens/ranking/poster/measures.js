@@ -4,7 +4,7 @@ import { PixelRatio } from 'react-native';
 export const LINE_LENGTHS = { 10: [4], 25: [5, 5, 6], 100: [7, 10] };
 export const POSTER_SIZES = Object.keys(LINE_LENGTHS).map(Number);
 
-/** In pixels. At this width the Top 100 stays near 4,096 high, which any phone can capture. */
+/** In pixels: wide enough to read the titles of the Top 100. */
 export const POSTER_WIDTH = 1440;
 export const POSTER_MARGIN = 80;
 

@@ -44,6 +44,8 @@ export function Place({ row, width, coverSize, onLongPress, style, children }) {
       testID="top-place"
       aria-label={describePlace(t, row)}
       onPress={() => navigation.navigate('Game', { gameId })}
+      accessibilityActions={[{ name: 'longpress', label: t('ranking.actions.open') }]}
+      onAccessibilityAction={() => onLongPress(row)}
       onLongPress={() => onLongPress(row)}
       style={[{ width }, style]}
     >

@@ -1,13 +1,15 @@
 import { TOP_PLACES } from '@laurel/rules';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Notice, useColumnWidth, useListPadding } from '../../../components/index.js';
 import { space } from '../../../theme/index.js';
+import { SettlingLine } from '../SettlingLine.jsx';
 import { JustOutside } from './JustOutside.jsx';
 import { OpenPlaces } from './OpenPlaces.jsx';
-import { inLines, PODIUM_STEPS, splitTop } from './places.js';
+import { arrangeTop, SETTLING_LINE } from './places.js';
 import { PlacesFilled } from './PlacesFilled.jsx';
 import { Podium } from './Podium.jsx';
 import { WallTile } from './WallTile.jsx';
@@ -15,14 +17,11 @@ import { WallTile } from './WallTile.jsx';
 const GAP = space.md;
 /** The least that holds a position and its arrow side by side. */
 const TILE_MIN_WIDTH = 73;
+const MAX_COLUMNS = 5;
+const MAX_TEXT_SCALE = 1.5;
 const NO_ANCHORING = { disabled: true };
 
-/** Fills up a line with the open places that follow the last game. They have no `game`. */
-function withOpenPlaces(line, length) {
-  const first = line[0].position;
-  const count = Math.min(length, TOP_PLACES - first + 1);
-  return Array.from({ length: count }, (_, index) => line[index] ?? { position: first + index });
-}
+const typeOfLine = (line) => (line === SETTLING_LINE ? line : 'covers');
 
 /**
  * The podium, the wall of covers down to No. 100, and the games just outside.
@@ -30,44 +29,42 @@ function withOpenPlaces(line, length) {
  * @param {object[]} props.rows Standings with their true positions, after the platform filter.
  * @param {number} props.total The length of the whole ranking.
  */
-export function TopView({ rows, total, header, onLongPress }) {
+export const TopView = memo(function TopView({ rows, total, header, onLongPress }) {
   const { t } = useTranslation();
   const padding = useListPadding();
   const width = useColumnWidth();
   const { fontScale } = useWindowDimensions();
-  const columns = Math.min(
-    5,
-    Math.floor((width + GAP) / (TILE_MIN_WIDTH * Math.min(Math.max(fontScale, 1), 1.5) + GAP)),
-  );
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const fitting = Math.floor((width + GAP) / (TILE_MIN_WIDTH * textScale + GAP));
+  const columns = Math.min(fitting, MAX_COLUMNS);
   const tileWidth = (width + GAP) / columns - GAP;
 
-  const { podium, lines, outside } = useMemo(() => {
-    const top = splitTop(rows);
-    const lines = inLines(top.wall, [columns]);
-    if (rows.length < total) return { ...top, lines };
-    return {
-      ...top,
-      podium: withOpenPlaces(top.podium, PODIUM_STEPS),
-      lines: lines.map((line) => withOpenPlaces(line, columns)),
-    };
-  }, [rows, total, columns]);
+  const { podium, wall, outside, isAllSettling } = useMemo(
+    () => arrangeTop(rows, total, columns),
+    [rows, total, columns],
+  );
+  const list = useRef(null);
+  useScrollToTop(list);
 
-  const renderLine = useCallback(
-    ({ item: line }) => (
+  function renderLine({ item: line }) {
+    if (line === SETTLING_LINE)
+      return <SettlingLine leadsList={isAllSettling} style={styles.line} />;
+    return (
       <View style={styles.line}>
         {/* Keyed by column, so that a recycled line keeps its tiles. */}
         {line.map((row, column) => (
           <WallTile key={column} row={row} width={tileWidth} onLongPress={onLongPress} />
         ))}
       </View>
-    ),
-    [tileWidth, onLongPress],
-  );
+    );
+  }
 
   return (
     <FlashList
+      ref={list}
       testID="top-view"
-      data={lines}
+      data={wall}
+      getItemType={typeOfLine}
       renderItem={renderLine}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={NO_ANCHORING}
@@ -90,7 +87,7 @@ export function TopView({ rows, total, header, onLongPress }) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: GAP, paddingBottom: space.lg },
