@@ -6,6 +6,7 @@ import './device/page.css';
 import { filePicker } from './device/filePicker.js';
 import { secrets } from './device/secrets.js';
 import { sharing } from './device/sharing.js';
+import { speech } from './device/speech.js';
 import { startPhonePage } from './phone/index.js';
 import { glanceServices } from './phone/services.js';
 import { receiveLinks } from './phone/system.js';
@@ -23,6 +24,7 @@ if (location.pathname === '/phone') {
     storage,
     secrets,
     sharing,
+    speech,
     filePicker,
     GradientText,
     ...glanceServices,

@@ -5,6 +5,7 @@ import { GradientText } from './native/GradientText.jsx';
 import { filePicker } from './native/filePicker.js';
 import { secrets } from './native/secrets.js';
 import { sharing } from './native/sharing.js';
+import { speech } from './native/speech.js';
 import { startApp } from './src/App.jsx';
 
 startApp({
@@ -12,6 +13,7 @@ startApp({
   storage,
   secrets,
   sharing,
+  speech,
   filePicker,
   GradientText,
   ...glanceServices,

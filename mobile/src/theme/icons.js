@@ -19,6 +19,7 @@ import chevronRight from '@iconify-icons/mdi/chevron-right.js';
 import chevronUp from '@iconify-icons/mdi/chevron-up.js';
 import clipboardTextOutline from '@iconify-icons/mdi/clipboard-text-outline.js';
 import close from '@iconify-icons/mdi/close.js';
+import closeCircle from '@iconify-icons/mdi/close-circle.js';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline.js';
 import cloudUploadOutline from '@iconify-icons/mdi/cloud-upload-outline.js';
 import cog from '@iconify-icons/mdi/cog.js';
@@ -84,6 +85,7 @@ export const ICONS = {
   'chevron-up': chevronUp,
   'clipboard-text-outline': clipboardTextOutline,
   close,
+  'close-circle': closeCircle,
   'cloud-off-outline': cloudOffOutline,
   'cloud-upload-outline': cloudUploadOutline,
   cog,

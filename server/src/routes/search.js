@@ -1,7 +1,6 @@
+import { LIMITS } from '@laurel/rules';
 import { Refusal } from '../refusal.js';
 import { game } from '../schemas/game.js';
-
-const LONGEST_QUERY = 100;
 
 export default async function (app, { search }) {
   app.get(
@@ -14,7 +13,10 @@ export default async function (app, { search }) {
           type: 'object',
           required: ['q'],
           properties: {
-            q: { type: 'string', description: `Plain text, up to ${LONGEST_QUERY} characters` },
+            q: {
+              type: 'string',
+              description: `Plain text, up to ${LIMITS.queryLength} characters`,
+            },
             offset: { type: 'integer', minimum: 0, default: 0 },
           },
         },
@@ -31,11 +33,11 @@ export default async function (app, { search }) {
       },
     },
     async ({ query: { q, offset } }) => {
-      if ([...q].length > LONGEST_QUERY) {
+      if ([...q].length > LIMITS.queryLength) {
         throw new Refusal(
           400,
           'query_too_long',
-          `Search with ${LONGEST_QUERY} characters or fewer.`,
+          `Search with ${LIMITS.queryLength} characters or fewer.`,
         );
       }
       return search.find(q, { offset });

@@ -29,7 +29,9 @@ export async function findGameIds(db, text) {
   const bestScore = () => Math.max(...scored.map(({ score }) => score));
   async function guess(shortlist) {
     const least = bestScore() - NEAR_SCORE;
-    const guesses = scoreNames(query, await findNames(db, shortlist), { allowMistake: true });
+    const found = new Set(scored.filter(({ score }) => score >= least).map(({ gameId }) => gameId));
+    const unseen = (await findNames(db, shortlist)).filter(({ gameId }) => !found.has(gameId));
+    const guesses = scoreNames(query, unseen, { allowMistake: true });
     scored.push(...guesses.filter(({ score }) => score >= least));
   }
 
