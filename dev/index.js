@@ -2,6 +2,7 @@ import { startApp } from '@laurel/mobile/src/App.jsx';
 import storage from '@react-native-async-storage/async-storage';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { GradientText } from './device/GradientText.jsx';
+import { guardHistory } from './device/history.js';
 import './device/page.css';
 import { filePicker } from './device/filePicker.js';
 import { secrets } from './device/secrets.js';
@@ -18,11 +19,13 @@ const isSignInPopup = maybeCompleteAuthSession().type === 'success';
 if (location.pathname === '/phone') {
   startPhonePage({ apiUrl });
 } else if (!isSignInPopup) {
+  const forgetHistory = guardHistory();
   receiveLinks(glanceServices.links);
   startApp({
     apiUrl,
     storage,
     secrets,
+    forgetHistory,
     sharing,
     speech,
     filePicker,

@@ -1,13 +1,9 @@
 import { useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { i18n } from '../../locales/index.js';
-import { selectIsLoaded, selectSettings, selectTopGame } from '../../store/account/selectors.js';
-import { ACCENTS, ThemeProvider } from '../../theme/index.js';
-
-function selectAccent(state) {
-  const { accent } = selectSettings(state);
-  return accent === 'followTop' ? selectTopGame(state)?.coverColor : ACCENTS[accent];
-}
+import { selectIsLoaded, selectSettings } from '../../store/account/selectors.js';
+import { ThemeProvider } from '../../theme/index.js';
+import { useAccent } from './useAccent.js';
 
 const selectLocale = (state) => selectIsLoaded(state) && selectSettings(state).locale;
 
@@ -17,5 +13,5 @@ export function AccountLook({ children }) {
   useLayoutEffect(() => {
     if (locale) i18n.changeLanguage(locale);
   }, [locale]);
-  return <ThemeProvider accent={useSelector(selectAccent)}>{children}</ThemeProvider>;
+  return <ThemeProvider accent={useAccent()}>{children}</ThemeProvider>;
 }

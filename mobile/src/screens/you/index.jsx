@@ -1,5 +1,59 @@
-import { Screen } from '../../components/index.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ListRow, Panel, Screen, StatTile } from '../../components/index.js';
+import { formatNumber } from '../../locales/index.js';
+import { PROVIDER_NAMES } from '../../services/signIn.js';
+import {
+  selectAccount,
+  selectGameCount,
+  selectMeasuredCount,
+} from '../../store/account/selectors.js';
+import { useSession } from '../../store/session/SessionProvider.jsx';
+import { space } from '../../theme/index.js';
+import { AccentPanel } from './AccentPanel.jsx';
+import { AccountPanel } from './AccountPanel.jsx';
+import { SettingsPanel } from './SettingsPanel.jsx';
 
-export function YouScreen() {
-  return <Screen />;
+function describeSession(t, { provider, name }) {
+  if (provider === 'anonymous') return t('you.anonymous');
+  const details = { name, provider: PROVIDER_NAMES[provider] };
+  return name ? t('you.signedInAs', details) : t('you.signedIn', details);
 }
+
+export function YouScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { session } = useSession();
+  const games = useSelector(selectGameCount);
+  const duels = useSelector((state) => selectAccount(state).duelCount);
+  const notMeasured = games - useSelector(selectMeasuredCount);
+  const open = (route) => () => navigation.navigate(route);
+
+  return (
+    <Screen scroll title={t('common.tabs.you')} subtitle={describeSession(t, session)}>
+      <View style={styles.tiles}>
+        <StatTile testID="game-count" value={games} label={t('you.games', { count: games })} />
+        <StatTile testID="duel-count" value={duels} label={t('you.duels', { count: duels })} />
+        <StatTile value={notMeasured} label={t('you.notMeasured')} />
+      </View>
+      <AccentPanel />
+      <SettingsPanel onOpenPlatforms={open('Platforms')} />
+      <Panel flush>
+        <ListRow
+          icon="scale-balance"
+          label={t('you.gamesNotMeasured')}
+          value={formatNumber(notMeasured)}
+          onPress={open('NotMeasured')}
+        />
+        <ListRow icon="download" label={t('you.import')} onPress={open('Import')} />
+        <ListRow icon="upload" label={t('you.export')} onPress={open('Export')} />
+        <ListRow icon="information-outline" label={t('you.about.title')} onPress={open('About')} />
+      </Panel>
+      <AccountPanel />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
+});

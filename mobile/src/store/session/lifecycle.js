@@ -1,5 +1,4 @@
 import { i18n } from '../../locales/index.js';
-import { clearGlance } from '../../services/glance/clear.js';
 import { createTurns } from '../../services/glance/turns.js';
 import { hideToast, showToast } from '../../services/toast.js';
 import { openAccount } from '../openAccount.js';
@@ -58,7 +57,6 @@ export function createLifecycle(services, setState) {
     const { uid, sessionToken } = session;
     await close();
     try {
-      await clearGlance(services);
       services.forgetHistory?.();
       await removeSavedCopy(storage, uid, { keepOutbox: keepUnsent });
       if (!keepUnsent) inbox.remove(inbox.read(uid).map(({ id }) => id));
@@ -94,6 +92,12 @@ export function createLifecycle(services, setState) {
      * @param {{next?: Session, keepOutbox?: boolean}} [options]
      */
     end: ({ next, keepOutbox } = {}) => leave({ next, keepUnsent: keepOutbox }),
+
+    /** Gives up a session that was opened for a switch which then did not happen. */
+    async abandon({ sessionToken }) {
+      await revocations.add(sessionToken);
+      revocations.send();
+    },
 
     /** @returns `{provider, name, existing}`, where `existing` is an account in the way. */
     async link(proof) {
