@@ -11,7 +11,7 @@ export function Notice({ notice: { title, body, actions }, onOpen, onAction, onD
     <>
       <button className="scrim" aria-label="Dismiss the notification" onClick={onDismiss} />
       <section className="notice" aria-label="Notification">
-        <button className="banner" {...press}>
+        <button autoFocus className="banner" {...press}>
           <i className="app-icon">
             <Wreath size={28} />
           </i>

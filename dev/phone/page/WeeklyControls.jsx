@@ -19,6 +19,7 @@ export function WeeklyControls({ permission, next }) {
         {next
           ? `The next one is due on ${dayOf(new Date(dueAt))}.`
           : 'Nothing is scheduled. Turn on “Weekly duel” in the app, under You.'}
+        {next && permission !== 'granted' && ' It won’t show until the app has permission.'}
       </p>
       <div className="row">
         <button className="pill main" disabled={!next} onClick={notificationCentre.deliverNext}>

@@ -81,6 +81,7 @@
       overflow: hidden;
       -webkit-box-orient: vertical;
       -webkit-line-clamp: 2;
+      text-wrap: balance;
     }
   }
   .closing {

@@ -1,7 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GameRow, Heading, MovementPill, Reveal, useAnnouncement } from '../../components/index.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Cover,
+  GameRow,
+  Heading,
+  MovementPill,
+  Reveal,
+  Text,
+  useAnnouncement,
+} from '../../components/index.js';
 import { space } from '../../theme/index.js';
 import { fallOf, outcomeOf, riseOf } from './movement.js';
 import { Sliding } from './Sliding.jsx';
@@ -9,10 +17,13 @@ import { Sliding } from './Sliding.jsx';
 /** Long enough to find the winner in the old order. */
 const PAUSE_MS = 700;
 const GAP = space.sm;
+/** On a shorter screen the rows need all the room. */
+const TALL_FROM = 780;
 
 /** One result: the rows start in their old order, then slide to their new places. */
 export function Move({ result: { winner, loser, rows, change }, style }) {
   const { t } = useTranslation();
+  const isTall = useWindowDimensions().height >= TALL_FROM;
   const [hasMoved, setHasMoved] = useState(false);
   const [heights, setHeights] = useState({});
   useEffect(() => {
@@ -38,9 +49,20 @@ export function Move({ result: { winner, loser, rows, change }, style }) {
 
   return (
     <Reveal rise={space.sm} style={style}>
-      <Heading preset="figure" center style={styles.outcome}>
-        {outcome}
-      </Heading>
+      <View style={styles.headline}>
+        {isTall && <Cover game={winner.game} width={108} />}
+        <View style={styles.words}>
+          <Heading preset="figure">{outcome}</Heading>
+          <Text preset="title" numberOfLines={isTall ? 3 : 1}>
+            {winner.game.name}
+          </Text>
+          {isTall && (
+            <Text tone="muted" numberOfLines={2}>
+              {t('glance.results.beat', { name: loser.game.name })}
+            </Text>
+          )}
+        </View>
+      </View>
       <View style={styles.rows}>
         {oldOrder.map((row) => (
           <Sliding
@@ -72,7 +94,14 @@ export function Move({ result: { winner, loser, rows, change }, style }) {
 }
 
 const styles = StyleSheet.create({
-  outcome: { marginTop: space.sm, marginBottom: space.lg },
+  headline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    marginTop: space.sm,
+    marginBottom: space.lg,
+  },
+  words: { flex: 1, gap: 2 },
   rows: { gap: GAP },
   // It keeps its room, so that a title does not wrap afresh as the rows slide.
   unseen: { opacity: 0 },

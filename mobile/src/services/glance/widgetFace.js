@@ -63,7 +63,7 @@ function faceOf(state, pairs, { t, colors }) {
       onAccent: colors.onPrimary,
       text: colors.onSurface,
       muted: colors.onSurfaceVariant,
-      track: colors.surfaceVariant,
+      track: colors.border,
     },
   };
 }
