@@ -22,6 +22,7 @@ export { GameRow } from './games/GameRow.jsx';
 export { describeMovement, MovementPill } from './games/MovementPill.jsx';
 export { RemoveGameDialog } from './games/RemoveGameDialog.jsx';
 export { Tag } from './games/Tag.jsx';
+export { useGameFacts } from './games/useGameFacts.js';
 export { useOfflineCovers } from './games/useOfflineCovers.js';
 export { FloatingBar } from './navigation/FloatingBar.jsx';
 export { NavigationRoot } from './navigation/NavigationRoot.jsx';

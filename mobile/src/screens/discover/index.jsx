@@ -1,5 +1,10 @@
-import { Screen } from '../../components/index.js';
+import { DISCOVER_UNLOCK } from '@laurel/rules';
+import { useSelector } from 'react-redux';
+import { selectMeasuredCount } from '../../store/account/selectors.js';
+import { Deck } from './Deck.jsx';
+import { Locked } from './Locked.jsx';
 
 export function DiscoverScreen() {
-  return <Screen />;
+  const isLocked = useSelector((state) => selectMeasuredCount(state) < DISCOVER_UNLOCK);
+  return isLocked ? <Locked /> : <Deck />;
 }

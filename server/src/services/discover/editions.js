@@ -4,6 +4,7 @@ import { numeralForms } from '../search/numerals.js';
 
 const EDITION_WORDS =
   /\b(edition|remaster(ed)?|remake|redux|goty|game of the year|(directors|final) cut|definitive|deluxe|complete|enhanced|anniversary|hd|dx|vr|collection|trilogy|bundle)\b/;
+const REISSUE_WORDS = /^(the )?(ultimate|ultra|super|hyper) | (hd|special edition)(?= )/;
 const ADD_ON_WORDS =
   /.\b(dlc|season pass|expansion|add on|soundtrack|(map|skin|character|costume|content|mission|weapons?|booster) pack)\b/;
 const OTHER_NUMBERS = /^(episode|chapter|part|season|pack|vol|volume|year) | (th|d)$/;
@@ -22,6 +23,14 @@ export function stemOf(name) {
   const [words = []] = titleParts(name);
   const number = words.findIndex((word, at) => at > 0 && numeralForms(word));
   return keyOfWords(number < 0 ? words : words.slice(0, number)) || name;
+}
+
+/** Every "Metal Gear Solid 3" is one instalment, whatever its subtitle. Null without a number. */
+export function instalmentOf(name) {
+  const [words = []] = titleParts(name);
+  const [digits, roman] = numeralForms(words.at(-1) ?? '') ?? [];
+  const isNumbered = words.length > 1 && roman && [digits, roman].includes(words.at(-1));
+  return isNumbered && digits !== '0' ? `${keyOfWords(words.slice(0, -1))}#${digits}` : null;
 }
 
 function numbersASequel(words, at) {
@@ -48,17 +57,18 @@ export function possibleBases({ name, game_type: type }) {
       bases.push(keyOfWords(words.slice(0, cut)));
     }
   }
-  return bases;
+  const plain = words.join(' ').replace(REISSUE_WORDS, '').split(' ');
+  if (type && plain.length < words.length) bases.push(keyOfWords(plain));
+  return bases.sort((a, b) => b.length - a.length);
 }
 
 /**
  * Marks that a game has in common with its editions and add-ons, and with no other game: the ids
- * that IGDB links, its own title, and the nearest base title that names a real game.
+ * that IGDB links, its title and instalment, and the nearest base title that names a real game.
  * @param {import('./shelf.js').Item} item
  * @param {Map<string, import('./shelf.js').Item>} byTitle
  */
 export function familyOf(item, byTitle) {
-  const nearest = item.bases.findIndex((title) => byTitle.has(title));
-  const own = [...item.linkedIds, item.title];
-  return nearest < 0 ? own : [...own, ...familyOf(byTitle.get(item.bases[nearest]), byTitle)];
+  const base = byTitle.get(item.bases.find((title) => byTitle.has(title)));
+  return base ? [...item.marks, ...familyOf(base, byTitle)] : item.marks;
 }

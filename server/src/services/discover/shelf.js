@@ -1,5 +1,5 @@
 import { titleKey } from '../search/normalise.js';
-import { familyOf, isAddOn, isBundle, possibleBases, stemOf } from './editions.js';
+import { familyOf, instalmentOf, isAddOn, isBundle, possibleBases, stemOf } from './editions.js';
 
 /**
  * @typedef {ReturnType<typeof toItem>} Item A game as the recommender sees it.
@@ -12,14 +12,17 @@ const idsOf = (named) => [...new Set(named.map(({ id }) => id))];
 
 /** @param {object} row A row of `games`. */
 export function toItem(row) {
+  const title = titleKey(row.name);
   return {
     id: row.id,
     year: row.year,
     rating: row.rating,
     ratingCount: row.rating_count,
-    title: titleKey(row.name),
+    title,
     bases: possibleBases(row),
-    linkedIds: [row.id, row.parent_id, row.version_parent_id].filter(Boolean),
+    marks: [row.id, row.parent_id, row.version_parent_id, title, instalmentOf(row.name)].filter(
+      Boolean,
+    ),
     isBundle: isBundle(row),
     canBeOffered: !row.hidden && !isAddOn(row),
     series: idsOf(row.series),
