@@ -3,23 +3,60 @@ import { byElo } from '../order.js';
 import { pairOf } from './turn.js';
 import { prospectsOf, worthOf } from './worth.js';
 
-const SHORTLIST = 600;
+/** The games taken for each reason to duel: shown too low, shown too high, least known. */
+const LEADS_PER_REASON = 6;
+/** The games either side of a lead, in the estimated order, that it is tried against. */
+const NEIGHBOURS = 20;
 
-/** Unseen pairs from a shortlist, the one that improves the list most first. */
+/** The few with the most of something, found without sorting a long list. */
+function highest(games, measure) {
+  const top = [];
+  for (const game of games) {
+    if (top.length === LEADS_PER_REASON && measure(game) <= measure(top.at(-1))) continue;
+    top.push(game);
+    top.sort((a, b) => measure(b) - measure(a)).splice(LEADS_PER_REASON);
+  }
+  return top;
+}
+
+/**
+ * The unseen pair that improves the list most, out of a shortlist whose size is the same for any
+ * long list: the games most in need of a duel, against each other and against their likely equals.
+ * @param {import('./turn.js').Turn} turn
+ * @param {import('./estimate.js').Estimate} estimate
+ */
 export function* improvingPairs(turn, estimate) {
   estimate.update(turn.account.wins);
+  // What a queued game needs next depends on an answer that is not in yet.
   const games = prospectsOf(turn.games.filter(isEstablished), estimate).filter(
     ({ gameId }) => turn.timesQueued(gameId) === 0,
   );
-  const anyGame = () => games[Math.floor(turn.random() * games.length)];
-  const scored = Array.from({ length: SHORTLIST }, () => [anyGame(), anyGame()])
-    .filter(([a, b]) => a !== b)
-    .map(([a, b]) => ({ pair: pairOf(a, b), worth: worthOf(a, b) }))
-    .sort((a, b) => b.worth - a.worth);
-  for (const { pair } of scored) if (turn.isUnseen(pair)) yield pair;
+  // A player who skips a pair often cannot judge one of its games, so neither leads again.
+  const willing = games.filter(({ gameId }) => turn.timesSkipped(gameId) === 0);
+  const leads = new Set([
+    ...highest(willing, ({ lift }) => lift),
+    ...highest(willing, ({ lift }) => -lift),
+    ...highest(willing, ({ doubt }) => doubt),
+  ]);
+
+  let best = { worth: -Infinity };
+  for (const lead of leads) {
+    const place = games.indexOf(lead);
+    const neighbours = games.slice(Math.max(place - NEIGHBOURS, 0), place + NEIGHBOURS + 1);
+    for (const opponent of [...leads, ...neighbours]) {
+      const worth = opponent === lead ? -Infinity : worthOf(lead, opponent);
+      if (worth <= best.worth) continue;
+      const pair = pairOf(lead, opponent);
+      if (turn.isUnseen(pair) && turn.isWelcome(pair)) best = { worth, pair };
+    }
+  }
+  if (best.pair) yield best.pair;
 }
 
-/** Every unseen pair, neighbours first, so that none is missed for being off the shortlist. */
+/**
+ * Every unseen pair, neighbours first, so that none is missed for being off the shortlist.
+ * @param {import('./turn.js').Turn} turn
+ */
 export function* remainingPairs(turn) {
   const games = [...turn.games].sort(byElo);
   for (let apart = 1; apart < games.length; apart++) {

@@ -79,8 +79,7 @@ function lastResort(turn) {
 }
 
 function choose(turn, focus, estimate) {
-  const isWelcome = (pair) => turn.isVaried(pair) && !turn.isSkipped(pair);
-  const [best] = where(pairsByPreference(turn, focus, estimate), isWelcome);
+  const [best] = where(pairsByPreference(turn, focus, estimate), turn.isWelcome);
   const pair = best ?? skippedPairToRetry(turn) ?? lastResort(turn);
   if (!pair) return null;
 

@@ -44,6 +44,11 @@ export function describeTurn(account, options, queued) {
   const restingIds = gamesNeedingRest(shown);
   const queuedKeys = new Set(ahead.map(keyOf));
   const skippedKeys = new Set(skipped.map(keyOf));
+  const isSkipped = (pair) => skippedKeys.has(keyOf(pair));
+  /** Neither the pair just shown, nor one with a game that has had its run. */
+  const isVaried = (pair) =>
+    !(previous && keyOf(pair) === keyOf(previous)) &&
+    !idsOf(pair).some((gameId) => restingIds.includes(gameId));
 
   return {
     account,
@@ -55,12 +60,10 @@ export function describeTurn(account, options, queued) {
     isQueue: queued !== undefined,
     timesQueued: countByGame(ahead),
     timesSkipped: countByGame(skipped),
-    isSkipped: (pair) => skippedKeys.has(keyOf(pair)),
+    isSkipped,
     isUnseen: (pair) =>
       timesMet(account.wins, pair.aId, pair.bId) === 0 && !queuedKeys.has(keyOf(pair)),
-    /** Neither the pair just shown, nor one with a game that has had its run. */
-    isVaried: (pair) =>
-      !(previous && keyOf(pair) === keyOf(previous)) &&
-      !idsOf(pair).some((gameId) => restingIds.includes(gameId)),
+    isVaried,
+    isWelcome: (pair) => isVaried(pair) && !isSkipped(pair),
   };
 }
