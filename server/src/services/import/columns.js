@@ -22,6 +22,7 @@ export const roleOf = vocabulary({
   rating: 'rating, my rating, user score, score, stars, nota, puntuación, valoración',
 });
 
+const MOST_IN_A_ROLE = 5;
 const UNIT = /\([^()]*\)\s*$/;
 
 /**
@@ -33,7 +34,7 @@ export function columnsOf(header) {
   const found = {};
   header.forEach((cell, position) => {
     const role = roleOf(cell.replace(UNIT, '').trim());
-    if (role) (found[role] ??= []).push(position);
+    if (role) found[role] = [...(found[role] ?? []), position].slice(0, MOST_IN_A_ROLE);
   });
   // Beside "Game", a "Name" is somebody's name. Beside "Released", a "Year" is when it was played.
   const { title, game, name, release, year, ...others } = found;

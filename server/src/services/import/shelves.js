@@ -15,9 +15,13 @@ export const shelfOfStatus = vocabulary({
 const answerOf = vocabulary({ no: 'no, n, not yet, false, falso, 0, 0.0, -, none, null, n/a' });
 const isTicked = (cell) => cell !== '' && answerOf(cell) !== 'no';
 
-// Parts "Played, Favourites", and also the keys of Grouvee's JSON: {"Wish List": {…}}.
-const BETWEEN_STATUSES = /["',;|]/;
-const MOST_STATUSES = 200;
+const MOST_STATUSES = 12;
+
+/** A cell may list several: "Played, Favourites", or Grouvee's `{"Wish List": {…}, "Co-op": {…}}`. */
+function statusesIn(cell) {
+  if (!cell.startsWith('{')) return cell.split(/[,;|]/, MOST_STATUSES).filter(Boolean);
+  return cell.match(/"[^"]*"(?=\s*:\s*\{)/g)?.slice(0, MOST_STATUSES) ?? [];
+}
 
 /**
  * Any sign that a game was played outweighs its also being on a backlog. With no sign either way
@@ -27,10 +31,7 @@ const MOST_STATUSES = 200;
  * @returns {'played' | 'waiting'}
  */
 export function shelfOf(cellsOf) {
-  const statuses = cellsOf('status')
-    .flatMap((cell) => cell.split(BETWEEN_STATUSES, MOST_STATUSES))
-    .filter((part) => /^\s*\p{L}/u.test(part))
-    .map(shelfOfStatus);
+  const statuses = cellsOf('status').flatMap(statusesIn).map(shelfOfStatus);
   const has = (role) => cellsOf(role).some(isTicked);
   const counts = (role) => cellsOf(role).some((cell) => /[1-9]/.test(cell));
 
