@@ -3,6 +3,7 @@ import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
+import { draining } from './plugins/draining.js';
 import { errors, replyWithProblem } from './plugins/errors.js';
 import { openApi } from './plugins/openApi.js';
 import { rateLimits } from './plugins/rateLimits.js';
@@ -21,6 +22,7 @@ export async function buildApp({ log, ...services }) {
   });
 
   await app.register(errors);
+  await app.register(draining);
   await app.register(helmet);
   await app.register(compress, {
     encodings: ['gzip'],

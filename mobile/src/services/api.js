@@ -6,6 +6,7 @@ const TIMEOUT_MS = 20_000;
  * Why a call failed, as one of a few kinds that a screen can act on.
  * @property {'offline' | 'timeout' | 'busy' | 'unauthorized' | 'refused' | 'server' | 'cancelled'} kind
  * @property {string} [code] The server's own word for a refusal.
+ * @property {object} [details] The whole reply.
  * @property {number} [retryAfter] Seconds, when the server named a wait.
  */
 export class ApiFailure extends Error {
@@ -15,6 +16,7 @@ export class ApiFailure extends Error {
     this.kind = kindOf(error);
     this.status = response?.status;
     this.code = response?.data?.code;
+    this.details = response?.data;
     this.retryAfter = Number(response?.headers?.['retry-after']) || undefined;
   }
 }
