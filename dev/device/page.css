@@ -12,3 +12,9 @@
 [aria-hidden='true'] main {
   visibility: hidden;
 }
+
+/* A phone keeps a covered screen laid out. Collapsed, its list would lose the player's place. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -23,5 +23,5 @@ export const Backdrop = memo(function Backdrop() {
 });
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -39,7 +39,7 @@ export function RowActions({ row: { game, gameId, position }, onClose }) {
     >
       <ListRow
         icon="sword-cross"
-        label={t('ranking.actions.rerank', { matches: SERIES_MATCHES })}
+        label={t('game.rerank', { matches: SERIES_MATCHES })}
         onPress={() => goTo('Series')}
       />
       <ListRow
@@ -58,7 +58,7 @@ export function RowActions({ row: { game, gameId, position }, onClose }) {
       <ListRow
         icon="trash-can-outline"
         tone="danger"
-        label={t('ranking.actions.remove')}
+        label={t('game.remove')}
         chevron={false}
         onPress={() => setRemoving(true)}
       />
