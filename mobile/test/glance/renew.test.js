@@ -1,16 +1,18 @@
 import { WEEKS_AHEAD } from '../../src/services/glance/weekly.js';
 import { changeSettings } from '../../src/store/account/record.js';
-import { renewGlance } from '../../src/store/glance/renew.js';
+import { chooseGlancePairs, renewGlance } from '../../src/store/glance/renew.js';
 import { selectPairingKey } from '../../src/store/glance/selectors.js';
 import { accountWith } from './account.js';
 import { look } from './support.js';
+
+const renew = async (dispatch) => dispatch(renewGlance(await dispatch(chooseGlancePairs()), look));
 
 test.each([1, 2, 4, 30])(
   'with %i games, the widget and every Monday get a pair of their own',
   async (owned) => {
     const { dispatch, getState, widget, notifications, shortcuts } = accountWith(owned);
     dispatch(changeSettings({ weeklyDuel: true }));
-    await dispatch(renewGlance(look));
+    await renew(dispatch);
 
     const [{ pairs }] = widget.show.mock.lastCall;
     const [{ notices }] = notifications.scheduleWeekly.mock.lastCall;
@@ -30,7 +32,7 @@ test.each([1, 2, 4, 30])(
 
 test('with the weekly duel off, nothing stays scheduled', async () => {
   const { dispatch, notifications } = accountWith(4);
-  await dispatch(renewGlance(look));
+  await renew(dispatch);
   expect(notifications.scheduleWeekly).not.toHaveBeenCalled();
   expect(notifications.cancel).toHaveBeenCalled();
 });
@@ -38,6 +40,6 @@ test('with the weekly duel off, nothing stays scheduled', async () => {
 test('renewing is no reason to renew again', async () => {
   const { dispatch, getState } = accountWith(4);
   const key = selectPairingKey(getState());
-  await dispatch(renewGlance(look));
+  await renew(dispatch);
   expect(selectPairingKey(getState())).toBe(key);
 });

@@ -3,52 +3,60 @@ import { shortcutsFor } from '../../services/glance/shortcuts.js';
 import { mondayHour19, WEEKS_AHEAD } from '../../services/glance/weekly.js';
 import { widgetFace } from '../../services/glance/widgetFace.js';
 import { record } from '../account/record.js';
-import { selectAccount, selectGameCount, selectSettings } from '../account/selectors.js';
+import { selectAccount, selectGameCount } from '../account/selectors.js';
 import { selectDuelPool, selectGame } from '../catalogue/selectors.js';
 import { selectOwnedGames } from './selectors.js';
 
-function choosePairs(state, count, random) {
-  const owned = selectGameCount(state);
-  if (owned === 0) return [];
-  // A lone game rests after three duels while two pool games meet. Those pairs are left out: they
-  // are about nothing the player owns, and there is room for only one "Haven't played".
-  return createPairChooser()
-    .queue(
-      selectAccount(state),
-      { random, pool: selectDuelPool(state) },
-      owned === 1 ? 2 * count : count,
-    )
-    .filter(({ newIds }) => newIds.length < 2)
-    .slice(0, count);
-}
+/**
+ * Chooses the widget's pairs and then one for each coming Monday, all different.
+ * @param {() => Promise<void>} [pause] Awaited between pairs, so that the screen stays responsive.
+ */
+export const chooseGlancePairs =
+  (pause) =>
+  async (_dispatch, getState, { random }) => {
+    const state = getState();
+    if (selectGameCount(state) === 0) return [];
+    const account = selectAccount(state);
+    const count = WIDGET_PAIRS + (account.settings.weeklyDuel ? WEEKS_AHEAD : 0);
+    const options = { random, pool: selectDuelPool(state) };
+
+    const pairs = [];
+    for (const pair of createPairChooser().queue(account, options, 2 * count)) {
+      // A lone game rests after three duels while two pool games meet. Those pairs are passed over:
+      // they are about nothing the player owns, and there is room for only one "Haven't played".
+      if (pair.newIds.length < 2) pairs.push(pair);
+      if (pairs.length === count) break;
+      await pause?.();
+    }
+    return pairs;
+  };
 
 /**
- * Gives the widget, the coming Mondays and the shortcuts their games afresh.
+ * Hands those pairs to the widget and the notifications, and the collection to the shortcuts.
  * @param {{t: Function, colors: object}} look The account's language and accent.
  */
 export const renewGlance =
-  ({ t, colors }) =>
-  async (dispatch, getState, { uid, newId, random, services }) => {
-    const { widget, notifications, shortcuts, apiUrl } = services;
+  (pairs, { t, colors }) =>
+  (dispatch, getState, { uid, newId, services: { widget, notifications, shortcuts, apiUrl } }) => {
     const state = getState();
-    const { weeklyDuel } = selectSettings(state);
-
-    const offers = choosePairs(state, WIDGET_PAIRS + (weeklyDuel ? WEEKS_AHEAD : 0), random)
+    const { settings, widgetPairs } = selectAccount(state);
+    const offers = pairs
       .map((pair) => ({ pair, games: [pair.aId, pair.bId].map((id) => selectGame(state, id)) }))
       .filter(({ games }) => games.every(Boolean))
       .map(({ pair, games }, index) => {
         const origin = index < WIDGET_PAIRS ? 'widget' : 'notification';
         return { duel: { ...pair, id: newId(), uid, origin }, games };
       });
-    const onWidget = offers.slice(0, WIDGET_PAIRS);
 
-    const pairs = onWidget.map(({ duel }) => [duel.aId, duel.bId]);
-    if (String(pairs) !== String(selectAccount(state).widgetPairs)) {
-      dispatch(record({ type: 'widgetQueue', pairs }));
-    }
-    await Promise.all([
+    const onWidget = offers.slice(0, WIDGET_PAIRS);
+    const queue = onWidget.map(({ duel }) => [duel.aId, duel.bId]);
+    if (queue.join() !== widgetPairs.join())
+      dispatch(record({ type: 'widgetQueue', pairs: queue }));
+
+    // Where one of these fails its old games stay on offer, until the next change or visit.
+    return Promise.allSettled([
       widget.show(widgetFace(onWidget, { t, colors, apiUrl })),
-      weeklyDuel
+      settings.weeklyDuel
         ? notifications.scheduleWeekly(mondayHour19(offers.slice(WIDGET_PAIRS), t))
         : notifications.cancel(),
       shortcuts.update(shortcutsFor(selectOwnedGames(state), t)),
