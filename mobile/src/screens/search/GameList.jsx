@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { useListPadding } from '../../components/index.js';
-import { selectPlatformsById } from '../../store/catalogue/selectors.js';
+import { selectPlatforms } from '../../store/catalogue/selectors.js';
 import { withCaptions } from './captions.js';
 import { ResultRow } from './ResultRow.jsx';
 
@@ -15,12 +15,12 @@ export function GameList({ games, onChosen, ...listProps }) {
   const { t } = useTranslation();
   const padding = useListPadding();
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const platformsById = useSelector(selectPlatformsById);
+  const platforms = useSelector(selectPlatforms);
 
   const rows = useMemo(() => {
     const genreName = (id) => t(`genres.${id}`, { defaultValue: '' });
-    return withCaptions(games, { platformsById, genreName });
-  }, [games, platformsById, t]);
+    return withCaptions(games, { platforms, genreName });
+  }, [games, platforms, t]);
   const renderRow = useCallback(
     ({ item }) => <ResultRow {...item} onChosen={onChosen} />,
     [onChosen],

@@ -8,7 +8,7 @@ export function SearchNotice({ search: { results, failure, isPaging, retry }, st
   const { t } = useTranslation();
   const isOnline = useSelector(selectOnline);
   const action = failure && { label: t('common.retry'), onPress: retry };
-  const notice = { kind: 'warning', testID: 'search-notice', action, style };
+  const notice = { kind: 'warning', icon: 'alert-circle-outline', action, style };
 
   if (!isOnline || failure === 'offline') {
     return <Notice {...notice} icon="cloud-off-outline" message={t('search.offline')} />;

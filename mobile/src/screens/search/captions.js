@@ -9,11 +9,11 @@ function sharedKeys(games, keyOf) {
 
 /**
  * Rows of `{game, caption}`. The caption is the year; games that share a name also get their
- * platforms and, if they still look alike, their genres.
+ * commonest platforms and, if they still look alike, their genres.
  */
-export function withCaptions(games, { platformsById, genreName }) {
+export function withCaptions(games, { platforms, genreName }) {
   function platformsOf({ platformIds }) {
-    const names = platformIds.flatMap((id) => platformsById[id]?.shortName ?? []);
+    const names = platforms.filter(({ id }) => platformIds.includes(id)).map((it) => it.shortName);
     const more = names.length > PLATFORMS_NAMED ? ` +${names.length - PLATFORMS_NAMED}` : '';
     return names.slice(0, PLATFORMS_NAMED).join(', ') + more;
   }

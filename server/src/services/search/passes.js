@@ -6,8 +6,8 @@ import {
   shortlistAsTyped,
   shortlistCorrected,
   shortlistLoosely,
+  wordsToLookUp,
 } from './shortlist.js';
-import { piecesOf } from './spelling.js';
 
 // About the most that a famous game can score in each later pass. Above it, the pass is skipped.
 const BEST_CORRECTED_SCORE = 8;
@@ -35,8 +35,7 @@ export async function findGameIds(db, text) {
     scored.push(...guesses.filter(({ score }) => score >= least));
   }
 
-  const spans = query.spans.flat().map((span) => span.text);
-  const knownWords = await findKnownWords(db, [...spans, ...query.words.flatMap(piecesOf)]);
+  const knownWords = await findKnownWords(db, wordsToLookUp(query));
   const names = await findNames(db, shortlistAsTyped(query, knownWords));
   scored.push(...scoreNames(query, names, { allowMistake: false }));
 

@@ -61,9 +61,9 @@ export function scoreNames(query, names, options) {
 /** The ids of the games behind these scored names, each placed by its best one. */
 export function rankGames(scoredNames) {
   const sorted = scoredNames.toSorted((a, b) => b.score - a.score || a.gameId - b.gameId);
+  const ids = [...new Set(sorted.map((name) => name.gameId))];
   // "zelda" means a famous game rather than the one called just that, but an exact title must
-  // always find its game, so the best of those comes no lower than second.
+  // always find its game, so the best of those comes no lower than third.
   const exact = sorted.find((name) => name.exact);
-  if (exact) sorted.splice(1, 0, exact);
-  return [...new Set(sorted.map((name) => name.gameId))];
+  return exact ? [...new Set(ids.toSpliced(2, 0, exact.gameId))] : ids;
 }

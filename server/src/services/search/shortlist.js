@@ -3,7 +3,7 @@
 import { namesStartingWith, ratedNames, unratedNames } from '../../db/search.js';
 import { INITIALS_LENGTH, initialsTerm } from './indexing.js';
 import { isDigits } from './numerals.js';
-import { isOneTypoApart, splitsOf } from './spelling.js';
+import { isOneTypoApart, piecesOf, splitsOf } from './spelling.js';
 
 // A few long words narrow the catalogue enough, and each further one only costs time.
 const MOST_WORDS_REQUIRED = 4;
@@ -30,6 +30,14 @@ function requiredWords(query, shortest = 1) {
   return (telling.length > 0 ? telling : words)
     .toSorted((a, b) => b.text.length - a.text.length)
     .slice(0, MOST_WORDS_REQUIRED);
+}
+
+/** Whatever in the query might be a word of some title: its words, their pieces and their joins. */
+export function wordsToLookUp(query) {
+  const spans = query.spans
+    .flat()
+    .filter(({ text, joined }) => joined || text.length >= SHORTEST_CORRECTED);
+  return [...spans.map(({ text }) => text), ...query.words.flatMap(piecesOf)];
 }
 
 /** The ways a correctly spelt word of the query can show up among a name's terms. */
