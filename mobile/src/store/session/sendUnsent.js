@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { selectUnsent } from '../account/selectors.js';
 import { takeInbox } from '../glance/takeInbox.js';
 import { syncNow } from '../sync/loop.js';
@@ -10,9 +11,6 @@ export const sendUnsent = () => async (dispatch, getState) => {
   await dispatch(takeInbox());
   if (isAllSent()) return true;
 
-  let timer;
-  const outOfPatience = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS)));
-  await Promise.race([Promise.allSettled([dispatch(syncNow())]), outOfPatience]);
-  clearTimeout(timer);
+  await Promise.allSettled([pTimeout(dispatch(syncNow()), { milliseconds: PATIENCE_MS })]);
   return isAllSent();
 };
