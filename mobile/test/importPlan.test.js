@@ -33,5 +33,7 @@ test('games past either limit are counted before anything is written', () => {
     waiting: holding(range(10_000, LIMITS.waiting)),
   };
   expect(planImport([row(1, 'played')], account).excess).toBe(0);
-  expect(planImport([row(1, 'played'), row(2, 'played'), row(3, 'waiting')], account).excess).toBe(2);
+  expect(planImport([row(1, 'played'), row(2, 'played'), row(3, 'waiting')], account).excess).toBe(
+    2,
+  );
 });

@@ -37,7 +37,10 @@ async function importedBy(player) {
   };
 }
 
-test('a file is reviewed, written only once confirmed, and leads into placements', async ({ page, openApp }) => {
+test('a file is reviewed, written only once confirmed, and leads into placements', async ({
+  page,
+  openApp,
+}) => {
   const player = await openApp(rankedInOrder(OWNED), '/import');
   await expect(button(page, 'Paste a list')).toBeVisible();
   await expectAccessible(page);
@@ -79,7 +82,10 @@ test('a file is reviewed, written only once confirmed, and leads into placements
   await expect(page.getByText('Match 1 of 5')).toBeVisible();
 });
 
-test('a pasted list imports without the games left out, and again changes nothing', async ({ page, openApp }) => {
+test('a pasted list imports without the games left out, and again changes nothing', async ({
+  page,
+  openApp,
+}) => {
   const player = await openApp(rankedInOrder(OWNED), '/import');
   await paste(page, '1. Undertale\n2. Stardew Valley\n3. undertale\n\nBacklog:\n• Outer Wilds');
   await page.getByRole('button', { name: /Stardew Valley/ }).click();
@@ -93,6 +99,15 @@ test('a pasted list imports without the games left out, and again changes nothin
   await paste(page, 'Undertale\nBacklog:\nOuter Wilds');
   await expect(page.getByText('Already yours')).toHaveCount(2);
   await expect(button(page, 'Nothing new to import')).toBeDisabled();
+});
+
+test('doubtful rows take their first candidates only when asked', async ({ page, openApp }) => {
+  await openApp(rankedInOrder(OWNED), '/import');
+  await paste(page, 'Holow Knight\nUndertle');
+  await expect(button(page, 'Nothing new to import')).toBeDisabled();
+  await button(page, 'Pick the first cover for each').click();
+  await expect(group(page, 'To confirm')).toContainText('2/2');
+  await expect(page.getByRole('checkbox', { name: /^Undertale/ })).toBeChecked();
 });
 
 test('a long list shows its progress, and can be cancelled', async ({ page, openApp }) => {
@@ -120,7 +135,11 @@ test('a file that cannot be read gets its cause named', async ({ page, openApp }
   }
 });
 
-test('pasted text survives a lost connection, and is not dropped without a question', async ({ page, openApp, cutServer }) => {
+test('pasted text survives a lost connection, and is not dropped without a question', async ({
+  page,
+  openApp,
+  cutServer,
+}) => {
   await openApp(rankedInOrder(OWNED), '/import');
   await expect(button(page, 'Paste a list')).toBeVisible();
   await cutServer();

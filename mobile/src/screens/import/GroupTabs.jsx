@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { StatTile, Touchable } from '../../components/index.js';
 import { radius, space } from '../../theme/index.js';
 
-export const GROUPS = ['matched', 'toConfirm', 'notFound'];
+const GROUPS = ['matched', 'toConfirm', 'notFound'];
+
+/** How many rows there are, and how many of them the player has settled. */
+function countOf(rows) {
+  const settled = rows.filter(({ game, match }) => game && !match).length;
+  return settled > 0 ? `${settled}/${rows.length}` : rows.length;
+}
 
 /** The three counts, which are also the way between their lists. */
 export function GroupTabs({ rows, selected, onSelect, style }) {
@@ -20,7 +26,7 @@ export function GroupTabs({ rows, selected, onSelect, style }) {
         >
           <StatTile
             lit={group === selected}
-            value={rows.filter((row) => row.group === group).length}
+            value={countOf(rows.filter((row) => row.group === group))}
             label={t(`transfer.groups.${group}.label`)}
           />
         </Touchable>

@@ -4,7 +4,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { EmptyState, Notice, Screen, Text, useListPadding } from '../../components/index.js';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  Screen,
+  Text,
+  useListPadding,
+} from '../../components/index.js';
 import { selectAccount } from '../../store/account/selectors.js';
 import { isAlreadyIn, planImport } from '../../store/transfer/importPlan.js';
 import { layout, space } from '../../theme/index.js';
@@ -16,8 +23,10 @@ import { RowEditor } from './RowEditor.jsx';
 
 const OPENING_ORDER = ['toConfirm', 'matched', 'notFound'];
 
+const isInDoubt = ({ group, game }) => group === 'toConfirm' && !game;
+
 /** Every row of the file, by how sure the match is. It opens on those that need an answer. */
-export function Review({ rows, leftOut, onChangeRow, onConfirm, onBack }) {
+export function Review({ rows, leftOut, onChangeRows, onConfirm, onBack }) {
   const { t } = useTranslation();
   const padding = useListPadding();
   const account = useSelector(selectAccount);
@@ -28,10 +37,15 @@ export function Review({ rows, leftOut, onChangeRow, onConfirm, onBack }) {
   const plan = useMemo(() => planImport(rows, account), [rows, account]);
   const shown = useMemo(() => rows.filter((row) => row.group === group), [rows, group]);
 
+  const changeRow = (key, changes) =>
+    onChangeRows((row) => (row.key === key ? { ...row, ...changes } : row));
+  const pickFirsts = () =>
+    onChangeRows((row) => (isInDoubt(row) ? { ...row, game: row.candidates[0] } : row));
+
   function renderItem({ item: row }) {
     const shared = { row, onEdit: () => setEditedKey(row.key), style: styles.item };
     if (group === 'toConfirm') {
-      return <ConfirmCard {...shared} onPick={(game) => onChangeRow(row.key, { game })} />;
+      return <ConfirmCard {...shared} onPick={(game) => changeRow(row.key, { game })} />;
     }
     return <ReviewRow {...shared} isAlreadyIn={Boolean(row.game) && isAlreadyIn(account, row)} />;
   }
@@ -46,6 +60,15 @@ export function Review({ rows, leftOut, onChangeRow, onConfirm, onBack }) {
         <Text preset="caption" tone="muted">
           {t(`transfer.groups.${group}.hint`)}
         </Text>
+      )}
+      {group === 'toConfirm' && shown.length > 1 && (
+        <Button
+          compact
+          kind="quiet"
+          label={t('transfer.review.pickFirsts')}
+          disabled={!shown.some(isInDoubt)}
+          onPress={pickFirsts}
+        />
       )}
     </View>
   );
@@ -84,7 +107,7 @@ export function Review({ rows, leftOut, onChangeRow, onConfirm, onBack }) {
       {editedKey !== null && (
         <RowEditor
           row={rows[editedKey]}
-          onChange={(changes) => onChangeRow(editedKey, changes)}
+          onChange={(changes) => changeRow(editedKey, changes)}
           onClose={() => setEditedKey(null)}
         />
       )}
@@ -94,6 +117,6 @@ export function Review({ rows, leftOut, onChangeRow, onConfirm, onBack }) {
 
 const styles = StyleSheet.create({
   top: { gap: space.sm, paddingHorizontal: layout.gutter, paddingBottom: space.sm },
-  header: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.md },
+  header: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
   item: { marginBottom: space.sm },
 });

@@ -9,9 +9,14 @@ export function RowTitle({ row, onSearch }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <Text preset="subtitle" numberOfLines={3} style={styles.title}>
-        {asWritten(row)}
-      </Text>
+      <View style={styles.title}>
+        <Text preset="subtitle" numberOfLines={3}>
+          {asWritten(row)}
+        </Text>
+        <Text preset="caption" tone="muted">
+          {t(`transfer.fate.${row.shelf}`)}
+        </Text>
+      </View>
       <Button
         compact
         kind="text"

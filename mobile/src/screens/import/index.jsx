@@ -59,7 +59,7 @@ export function ImportScreen({ navigation }) {
         <Review
           rows={flow.rows}
           leftOut={flow.leftOut}
-          onChangeRow={flow.changeRow}
+          onChangeRows={flow.changeRows}
           onConfirm={flow.confirm}
           onBack={flow.isEdited ? () => setLeaving({ leave: flow.restart }) : flow.restart}
         />

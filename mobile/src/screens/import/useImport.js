@@ -1,5 +1,5 @@
 import { LIMITS } from '@laurel/rules';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../services/context.js';
 import { findLibrary } from '../../store/transfer/findLibrary.js';
@@ -49,10 +49,9 @@ export function useImport() {
     }
   }
 
-  const changeRow = useCallback((key, changes) => {
-    const change = (row) => (row.key === key ? { ...row, ...changes } : row);
+  function changeRows(change) {
     setState((review) => ({ ...review, isEdited: true, rows: review.rows.map(change) }));
-  }, []);
+  }
 
   function confirm(plan) {
     dispatch(importGames(plan));
@@ -64,5 +63,5 @@ export function useImport() {
     setState(START);
   }
 
-  return { ...state, match, pickFile, changeRow, confirm, restart };
+  return { ...state, match, pickFile, changeRows, confirm, restart };
 }
