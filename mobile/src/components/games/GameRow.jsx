@@ -22,6 +22,7 @@ export function GameRow({
   actions,
   lit,
   coverWidth = 48,
+  nameLines = 3,
   onPress,
   style,
   testID = 'game-row',
@@ -53,7 +54,7 @@ export function GameRow({
         )}
         <Cover game={game} width={coverWidth} />
         <View style={styles.words}>
-          <Text testID="game-name" preset="subtitle" numberOfLines={3}>
+          <Text testID="game-name" preset="subtitle" numberOfLines={nameLines}>
             {game.name}
           </Text>
           {Boolean(caption) && (

@@ -59,6 +59,8 @@ export function ResultRow({ game, caption, onChosen }) {
       aria-label={isOwned ? `${name}, ${standing}` : name}
       game={game}
       caption={caption}
+      // An edition differs from its game only at the end of a long title.
+      nameLines={8}
       coverWidth={isTight ? 48 : 56}
       tag={isOwned && !position && standing}
       trailing={position && <Tag tone="accent" label={standing} />}

@@ -1,6 +1,6 @@
 import { matchName } from './matching.js';
 
-const BONUS = { wholeTitle: 2, wholePart: 0.7, opening: 0.5, sameKey: 2, samePunctuation: 1 };
+const BONUS = { wholeTitle: 2, wholePart: 0.7, opening: 0.5, sameKey: 1.3, samePunctuation: 1 };
 const PENALTY = { otherName: 1, leftOver: 0.5, leftOverInOtherName: 1.2 };
 const LONG_TITLE = 14;
 const EXACT_FIT = BONUS.wholeTitle + BONUS.wholePart + BONUS.opening + BONUS.sameKey;
