@@ -16,12 +16,13 @@ const games = [
   ['+Plus', 2020],
   ['-Minus', 2020],
   ['@Home; "Away"', 2020],
-].map(([name, year], at) => ({
+  ['Starfall', 1989, 0],
+  ['Starfall: Heirs of the Sun', 2015, 5000],
+].map(([name, year, votes = 400], at) => ({
   id: at + 1,
   name,
   first_release_date: Date.UTC(year, 5) / 1000,
-  total_rating: 80,
-  total_rating_count: 400,
+  ...(votes && { total_rating: 80, total_rating_count: votes }),
 }));
 
 const stack = serveDuringTests({ catalogue: { games } });
@@ -53,6 +54,11 @@ test('each row is matched, left to confirm or not found, and nothing is written'
 test("a store's edition is offered its base game, to confirm", async () => {
   const { body } = await preview('LEGO Island - Game of the Year Edition');
   assert.deepEqual(outcomes(body), [[5]]);
+});
+
+test("a famous game's short name is not taken for an obscure namesake", async () => {
+  const { body } = await preview('Starfall\nStarfall (1989)');
+  assert.deepEqual(outcomes(body), [[11, 10], 10]);
 });
 
 test('an IGDB id comes first, and an unknown one falls back to the title', async () => {

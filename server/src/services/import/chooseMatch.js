@@ -33,7 +33,8 @@ const closerTo = (row) => (a, b) =>
  *
  * @param {import('./row.js').ImportRow} row
  * @param {{game: object, by: 'name'|'otherName'|'numeral', prominence: number}[]} hits
- * @returns {{match: ?object, candidates: object[]}} candidates are likeliest first
+ * @returns {{match: ?object, isWeak: boolean, candidates: object[]}} The result is weak when only
+ *   obscure games answer to a bare title. Candidates are likeliest first.
  */
 export function chooseMatch(row, hits) {
   const closer = closerTo(row);
@@ -46,10 +47,11 @@ export function chooseMatch(row, hits) {
       ? !leads(rival, best)
       : leads(best, rival) && rival.prominence < OBSCURE;
 
-  const chosen =
-    hits.find(({ game }) => game.id === row.trackerId) ?? (rivals.every(beats) ? best : undefined);
+  const identified = hits.find(({ game }) => game.id === row.trackerId);
+  const chosen = identified ?? (rivals.every(beats) ? best : undefined);
   return {
     match: chosen?.game ?? null,
+    isWeak: !identified && !row.year && hits.every(({ prominence }) => prominence < OBSCURE),
     candidates: ordered.filter((hit) => hit !== chosen).map(({ game }) => game),
   };
 }

@@ -29,6 +29,18 @@ export function createMatcher({ db, search }) {
     return games.length === 0 && shorter !== title ? findSimilar(shorter) : games;
   }
 
+  async function matchByTitle(row, hits) {
+    if (hits.length === 0) return { match: null, candidates: await suggest(row) };
+    const { match, isWeak, candidates } = chooseMatch(row, hits);
+    if (isWeak) {
+      // A little-known game is called just "Zelda", but it is seldom the one meant.
+      const similar = await findSimilar(row.title);
+      const isOutranked = similar.length > 0 && hits.every(({ game }) => game.id !== similar[0].id);
+      if (isOutranked) return { match: null, candidates: similar };
+    }
+    return { match, candidates: candidates.slice(0, MOST_CANDIDATES) };
+  }
+
   async function matchBatch(rows) {
     const identified = await findGames(db, rows.map((row) => row.igdbId).filter(Boolean));
     const hits = await search.findByTitles(rows.map((row) => row.title));
@@ -36,9 +48,7 @@ export function createMatcher({ db, search }) {
     async function matchRow(row, at) {
       const byId = identified.find((game) => game.id === row.igdbId);
       if (byId) return { ...row, title: row.title || byId.name, match: byId, candidates: [] };
-      if (hits[at].length === 0) return { ...row, match: null, candidates: await suggest(row) };
-      const { match, candidates } = chooseMatch(row, hits[at]);
-      return { ...row, match, candidates: candidates.slice(0, MOST_CANDIDATES) };
+      return { ...row, ...(await matchByTitle(row, hits[at])) };
     }
     return Promise.all(rows.map(matchRow));
   }
