@@ -4,11 +4,30 @@ import { SERIES_MATCHES } from './limits.js';
 import { byElo, DUELS_TO_RANK } from './order.js';
 import { isNearTie, timesMet } from './wins.js';
 
+/** The share of a range, around its middle, that halves it well enough. */
+const NEAR_THE_MIDDLE = 0.25;
+
 /** Halving a long list never reaches its ends, so an unbroken run plays its last match for one. */
 function finalOpponent(ladder, duels) {
   if (duels.length !== SERIES_MATCHES - 1) return null;
   if (duels.every(({ won }) => won)) return ladder[0];
   return duels.every(({ won }) => !won) ? ladder.at(-1) : null;
+}
+
+/** The opponents to choose from, best first. */
+function candidatesFor(ladder, range, { kind, duels }) {
+  const nearest = halvingOrder(ladder, range);
+  // Once the place is known, further matches check it against the nearest games.
+  if (range.first >= range.last) return nearest;
+
+  const inRange = nearest.slice(0, range.last - range.first);
+  const canBeExact = inRange.length < 2 ** (SERIES_MATCHES - duels.length);
+  if (canBeExact || kind === 'rerank') return inRange;
+
+  // Whoever beats a newcomer gains points. If a large import played among itself, it would lift its
+  // own games over the favourites, so the longest-owned game near the middle takes the match.
+  const middle = inRange.splice(0, Math.ceil(inRange.length * NEAR_THE_MIDDLE));
+  return [...middle.sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt)), ...inRange];
 }
 
 /** The game's rating after the matches so far, which the account does not hold yet. */
@@ -53,11 +72,9 @@ export function nextMatch(account, series) {
   const playedEnough = duels.length >= Math.min(DUELS_TO_RANK, ladder.length);
   if (kind === 'placement' && !isOpen && playedEnough) return null;
 
-  // Once the place is known, further matches check it against the nearest games.
-  const nearest = halvingOrder(ladder, range);
-  const candidates = isOpen ? nearest.slice(0, last - first) : nearest;
   const opponent =
-    (isOpen && finalOpponent(ladder, duels)) || pickOpponent(account, series, candidates);
+    (isOpen && finalOpponent(ladder, duels)) ||
+    pickOpponent(account, series, candidatesFor(ladder, range, series));
   return {
     opponentId: opponent.gameId,
     from: Math.min(first, last) + 1,

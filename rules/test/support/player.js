@@ -1,16 +1,19 @@
-import { applyEvents, emptyAccount, nextMatch, rankingOf } from '../../index.js';
+import { applyEvents, createPairChooser, emptyAccount, nextMatch, rankingOf } from '../../index.js';
 import { randomLcg, randomNormal } from 'd3-random';
 
 /** The difference in taste at which the better game wins 73% of the time. */
 const WAVERING = 0.15;
-const AT = '2027-01-01T00:00:00.000Z';
+const FIRST_TAP = Date.UTC(2027, 0, 1);
 const RECENT_PAIRS = 10;
 
 /** A simulated player with a hidden taste for each game, who acts through the shipped rules. */
 export class Player {
   account = emptyAccount();
   tastes = new Map();
+  chooser = createPairChooser();
+  pool = [];
   recent = [];
+  skipped = [];
   eventCount = 0;
   /** A consistent player always picks the game that they like more. */
   isConsistent = false;
@@ -43,31 +46,54 @@ export class Player {
   }
 
   act(event) {
-    this.account = applyEvents(this.account, [{ id: this.nextId(), at: AT, ...event }]).account;
+    const at = new Date(FIRST_TAP + this.eventCount * 1000).toISOString();
+    this.account = applyEvents(this.account, [{ id: this.nextId(), at, ...event }]).account;
   }
 
-  answer(pair) {
-    const winnerId = this.prefers(pair.aId, pair.bId) ? pair.aId : pair.bId;
+  add(gameIds, source = 'onboarding') {
+    this.act({ type: 'add', gameIds, source });
+    return gameIds;
+  }
+
+  offer(options) {
+    const { random, pool, recent, skipped } = this;
+    return this.chooser.next(this.account, { random, pool, recent, skipped, ...options });
+  }
+
+  answer(pair, winnerId = this.prefers(pair.aId, pair.bId) ? pair.aId : pair.bId) {
     this.act({ type: 'duel', ...pair, winnerId, origin: 'app' });
+    this.remember(pair);
+  }
+
+  skip(pair) {
+    this.skipped.push(pair);
+    this.remember(pair);
+  }
+
+  remember(pair) {
     this.recent = [...this.recent, pair].slice(-RECENT_PAIRS);
   }
 
-  /** Answers the chooser's next pair. False when it has none. */
-  duel(chooser) {
-    const pair = chooser.next(this.account, { random: this.random, recent: this.recent });
-    if (pair) this.answer(pair);
-    return pair !== null;
+  /** Answers up to this many of the chooser's pairs, and returns them. */
+  play(count, options) {
+    const pairs = [];
+    while (pairs.length < count) {
+      const pair = this.offer(options);
+      if (!pair) break;
+      this.answer(pair);
+      pairs.push(pair);
+    }
+    return pairs;
   }
 
-  /** Plays a whole placement and returns its answers. */
-  place(gameId) {
-    const series = { kind: 'placement', gameId, duels: [] };
-    for (let match; (match = nextMatch(this.account, series));) {
-      const { opponentId } = match;
-      series.duels.push({ id: this.nextId(), opponentId, won: this.prefers(gameId, opponentId) });
+  /** Plays a whole series, by taste unless `wins(opponentId, index)` is given. Returns its matches. */
+  place(gameId, { kind = 'placement', wins = (id) => this.prefers(gameId, id), ...event } = {}) {
+    const duels = [];
+    for (let match; (match = nextMatch(this.account, { kind, gameId, duels }));) {
+      duels.push({ ...match, id: this.nextId(), won: wins(match.opponentId, duels.length) });
     }
-    this.act({ type: 'series', ...series, finished: true });
-    return series.duels;
+    this.act({ type: 'series', kind, gameId, duels, finished: true, ...event });
+    return duels;
   }
 
   /** Overwrites entries' fields, for a starting point that no events lead to. */
