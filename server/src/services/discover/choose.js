@@ -70,7 +70,7 @@ export function chooseCards(knowledge, player) {
     return null;
   }
 
-  const bestLast = (slots) => [...slots].sort((a, b) => scores[a] - scores[b]);
+  const bestLast = (slots) => [...slots].sort((a, b) => scores[a] - scores[b] || b - a);
   const everything = bestLast(scores.keys());
   const suggested = bestLast(suggestions.keys());
   while (cards.length < DECK_SIZE) {

@@ -2,21 +2,24 @@ import { QUORUM } from './crowd.js';
 import { TRAIT_KINDS } from './shelf.js';
 import { sharesOf } from './taste.js';
 
-/** Each signal's weight when the crowd has nothing to suggest, and when it has plenty. */
-export const WEIGHTS = {
+/**
+ * Each signal's weight when the crowd has nothing to suggest, and when it has plenty. Tuned on half
+ * of the benchmark's players, but held above zero: hours played say little about quality.
+ */
+const WEIGHTS = {
   series: [1, 1.2],
-  stem: [1, 1.2],
+  stem: [1, 0.8],
   franchise: [0.3, 0.3],
-  studio: [4, 0.6],
-  genre: [2.4, 2.3],
-  theme: [1.2, 1.2],
-  platform: [2.5, 0.5],
+  studio: [4, 0.5],
+  genre: [1.8, 1.2],
+  theme: [1.2, 0.6],
+  platform: [4, 0.5],
   reach: [5, 4],
-  era: [0.9, 0.65],
-  fame: [0.7, 0.05],
-  quality: [0.05, 0.05],
-  listed: [0.2, 0.65],
-  suggested: [8, 8],
+  era: [0.9, 0.5],
+  fame: [0.7, 0.03],
+  quality: [0.1, 0.05],
+  listed: [0.2, 0.25],
+  suggested: [12, 16],
 };
 
 const SUGGESTIONS_FOR_HALF_TRUST = 10;
