@@ -2,7 +2,7 @@ import { randomLcg, randomNormal } from 'd3-random';
 import { builtInPlatforms } from './built-in/index.js';
 import { createTitles } from './generatedTitles.js';
 
-export const FULL_CATALOGUE_SIZE = 334_499;
+const FULL_CATALOGUE_SIZE = 334_499;
 
 // IGDB's ids, roughly commonest first.
 const GENRES = [31, 32, 12, 15, 13, 5, 9, 8, 33, 14, 10, 34, 4, 25, 2, 16, 24, 11, 7, 35];

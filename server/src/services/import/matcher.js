@@ -8,7 +8,7 @@ export const BATCH_ROWS = 100;
 
 const MOST_CANDIDATES = 5;
 // Shared by every import, so that most database connections stay free for duels.
-const SEARCHES_AT_ONCE = 2;
+const SEARCHES_AT_ONCE = 3;
 const IMPORTS_AT_ONCE = 16;
 // What stores add to a title: "Okami (PS2)", "Control - Ultimate Edition", "Fallout 3 GOTY".
 const LAST_PART = /\s*(?:[:([]|\s[-–—]\s)[^:([]*$|\s(?:goty|\S+ edition)$/i;
