@@ -11,6 +11,14 @@ const RUNS = { seed: 6, numRuns: 500 };
 
 const replay = (events, account = emptyAccount()) => applyEvents(account, events).account;
 
+function bring(events, target) {
+  const { account, results } = applyEvents(emptyAccount(), events);
+  const history = events.filter((_event, index) => results[index].status === 'applied');
+  const duelIds = new Set(results.flatMap(({ answers }) => answers.map(({ id }) => id)));
+  history.forEach(({ type, duelId }) => type === 'undo' && duelIds.delete(duelId));
+  return replay(eventsToBring({ account, history, duelIds }, target, AT), target);
+}
+
 const matches = (opponentIds, won) =>
   opponentIds.map((opponentId) => ({ id: randomUUID(), opponentId, won }));
 const series =
@@ -57,7 +65,7 @@ function histories(stepNames = Object.keys(STEPS)) {
 test('bringing an account along adds all its games, duels and lists, and removes nothing', () => {
   const property = fc.property(histories(), histories(), (history, targetHistory) => {
     const [source, target] = [replay(history), replay(targetHistory)];
-    const merged = replay(eventsToBring(history, target, AT), target);
+    const merged = bring(history, target);
 
     for (const part of ['entries', 'waiting', 'unplayed']) {
       const both = { ...source[part], ...target[part] };
@@ -76,7 +84,7 @@ test('bringing an account along adds all its games, duels and lists, and removes
 
 test('a ranking brought to an empty account keeps its order and ratings', () => {
   const property = fc.property(histories(['add', 'duel', 'place', 'rerank']), (history) => {
-    const merged = replay(eventsToBring(history, emptyAccount(), AT));
+    const merged = bring(history, emptyAccount());
     assert.deepEqual(rankingOf(merged.entries), rankingOf(replay(history).entries));
   });
   fc.assert(property, RUNS);

@@ -4,7 +4,7 @@ import { WORDS } from './words.js';
 const PROVIDER_TITLES = { github: 'GitHub', google: 'Google', apple: 'Apple' };
 
 const STYLE = `
-  html { color-scheme: dark; font: 17px/1.5 system-ui, sans-serif; color: #e2e3d8;
+  html { color-scheme: dark; min-height: 100%; font: 17px/1.5 system-ui, sans-serif; color: #e2e3d8;
     background: #0f110d radial-gradient(140% 480px at 10% 0, #37422d, #0f110d) no-repeat; }
   main { max-width: 440px; margin: 0 auto; padding: 48px 12px; }
   h1 { font-size: 30px; line-height: 1.2; color: #b1d18a; }

@@ -1,35 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { applyEvents, emptyAccount } from '@laurel/rules';
+
+const idsOf = (byGame) => Object.keys(byGame).map(Number);
 
 /**
  * The events that add one account's games, duels and lists to another, and take nothing from it.
  * Duels keep their event ids, so bringing the same history twice counts each once.
  *
- * @param {object[]} history Every event of the account that is brought along, oldest first.
+ * @param {object} source What is brought along.
+ * @param {object} source.account
+ * @param {object[]} source.history The events that took effect, oldest first.
+ * @param {Set<string>} source.duelIds The duels that were played and not undone.
  * @param {object} target The account that receives them. Its settings stay as they are.
  * @param {string} now ISO time.
  */
-export function eventsToBring(history, target, now) {
-  const { account: source, results } = applyEvents(emptyAccount(), history);
-  const duels = standingDuels(history, results, source).map((event) => sparePlace(event, target));
-  const played = addsFor(source, target).concat(duels);
+export function eventsToBring(source, target, now) {
+  const { account } = source;
+  const duels = standingDuels(source).map((event) => sparePlace(event, target));
 
-  const merged = applyEvents(target, played).account;
-  const missing = (part, wanted) =>
-    Object.keys(wanted)
-      .filter((gameId) => !merged[part][gameId])
-      .map(Number);
-  // A placement takes its game off the waiting list, so the target's own list is restored too.
-  const waiting = { ...source.waiting, ...target.waiting };
-  const rest = [
-    ...missing('waiting', waiting).map((gameId) => ({
-      type: 'wait',
-      gameIds: [gameId],
-      since: waiting[gameId],
-    })),
-    ...missing('unplayed', source.unplayed).map((gameId) => ({ type: 'unplayed', gameId })),
-  ];
-  return played.concat(rest.map((event) => ({ id: randomUUID(), at: now, ...event })));
+  // A series can take its game off the waiting list, so the target's own list is restored too.
+  const placedIds = new Set(duels.map(({ gameId }) => gameId));
+  const waiting = { ...account.waiting, ...target.waiting };
+  const waits = idsOf(waiting)
+    .filter((gameId) => !target.waiting[gameId] || placedIds.has(gameId))
+    .map((gameId) => ({ type: 'wait', gameIds: [gameId], since: waiting[gameId] }));
+  const unplayed = idsOf(account.unplayed)
+    .filter((gameId) => !target.unplayed[gameId])
+    .map((gameId) => ({ type: 'unplayed', gameId }));
+  const lists = [...waits, ...unplayed].map((event) => ({ id: randomUUID(), at: now, ...event }));
+
+  return [...addsFor(account, target), ...duels, ...lists];
 }
 
 /** Adds the games that the target lacks, in the order and the batches that they came in. */
@@ -45,16 +44,11 @@ function addsFor({ entries }, target) {
 }
 
 /** A history's duels and series, less the answers that were undone or whose game was removed. */
-function standingDuels(history, results, { entries }) {
-  const events = history.filter((_event, index) => results[index].status === 'applied');
-  const duelIds = new Set(results.flatMap(({ answers }) => answers.map(({ id }) => id)));
+function standingDuels({ account: { entries }, history, duelIds }) {
   const removedAt = new Map();
-  events.forEach((event, index) => {
-    if (event.type === 'undo') duelIds.delete(event.duelId);
-    if (event.type === 'remove') removedAt.set(event.gameId, index);
-  });
+  history.forEach(({ type, gameId }, index) => type === 'remove' && removedAt.set(gameId, index));
 
-  return events.flatMap((event, index) => {
+  return history.flatMap((event, index) => {
     const isKept = (gameId) => gameId in entries && index > (removedAt.get(gameId) ?? -1);
 
     if (event.type === 'duel') {

@@ -1,4 +1,5 @@
-import { lockAccount, readHistory } from '../../db/accountReads.js';
+import { LIMITS } from '@laurel/rules';
+import { lockAccount, readDuels, readHistory } from '../../db/accountReads.js';
 import { setProvider } from '../../db/sessions.js';
 import {
   deleteMergeOffer,
@@ -41,6 +42,14 @@ export function linkIdentity(db, uid, identity) {
   });
 }
 
+async function readSource(trx, uid) {
+  return {
+    account: (await loadAccount(trx, uid)).account,
+    history: await readHistory(trx, uid),
+    duelIds: new Set((await readDuels(trx, uid)).map(({ id }) => id)),
+  };
+}
+
 /**
  * Copies an anonymous account into the one it was offered, whole or not at all, and opens a session
  * there. The anonymous account stays until its phone signs out, so a lost reply is safe to retry.
@@ -54,8 +63,11 @@ export function bringAlong(db, uid) {
     }
 
     const { account } = await loadAccount(trx, target.uid);
-    const events = eventsToBring(await readHistory(trx, uid), account, new Date().toISOString());
-    await recordOrRefuse(trx, target.uid, events);
+    const events = eventsToBring(await readSource(trx, uid), account, new Date().toISOString());
+    // In batches, so that a long history holds up other players no more than a sync does.
+    while (events.length > 0) {
+      await recordOrRefuse(trx, target.uid, events.splice(0, LIMITS.eventsPerRequest));
+    }
     return openSession(trx, target);
   });
 }
