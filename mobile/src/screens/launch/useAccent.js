@@ -10,9 +10,11 @@ import { ACCENTS } from '../../theme/index.js';
 const CONTENDERS = 20;
 
 function selectColourlessIds(state) {
-  if (selectSettings(state).accent !== 'followTop' || !selectOnline(state)) return [];
+  if (!selectOnline(state)) return [];
+  // No. 1's is always kept, so that following can be switched on offline.
+  const leaders = selectSettings(state).accent === 'followTop' ? CONTENDERS : 1;
   return selectRanking(state)
-    .slice(0, CONTENDERS)
+    .slice(0, leaders)
     .map(({ gameId }) => selectKeptGames(state)[gameId])
     .filter((game) => game?.coverImageId && !game.coverColor)
     .map(({ id }) => id);

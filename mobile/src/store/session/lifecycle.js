@@ -8,6 +8,8 @@ import { createRevocations } from './revocations.js';
 import { connectSession } from './tools.js';
 
 const SESSION_KEY = 'laurel.session';
+// The server plays every duel again, which takes a while for thousands of games.
+const MERGE_TIMEOUT_MS = 90_000;
 
 /** @typedef {import('../../services/signIn.js').Session} Session */
 
@@ -51,20 +53,22 @@ export function createLifecycle(services, setState) {
     account = null;
   }
 
-  /** The token goes last: if the app is killed midway, it reopens as the same player. */
-  async function leave({ next = null, keepUnsent = false, revoke = true }) {
-    if (!session) return;
-    const { uid, sessionToken } = session;
-    await close();
+  /** The token goes last, so an app killed midway reopens as the same player. But it always goes. */
+  async function erase({ uid, sessionToken }, { next = null, keepUnsent = false, revoke = true }) {
     try {
       services.forgetHistory?.();
       await removeSavedCopy(storage, uid, { keepOutbox: keepUnsent });
       if (!keepUnsent) inbox.remove(inbox.read(uid).map(({ id }) => id));
+    } finally {
       await remember(next);
       if (revoke) await revocations.add(sessionToken);
-    } finally {
-      await open();
     }
+  }
+
+  async function leave(options) {
+    if (!session) return;
+    await close();
+    await erase(session, options).then(open, showUnreadable);
   }
 
   async function expire(sessionToken) {
@@ -112,7 +116,8 @@ export function createLifecycle(services, setState) {
 
     /** Brings this anonymous account's games to the one that `link` found, and moves there. */
     async merge() {
-      const { data: next } = await connection.tools.api.post('/auth/merge', {});
+      const { api } = connection.tools;
+      const { data: next } = await api.post('/auth/merge', {}, { timeout: MERGE_TIMEOUT_MS });
       await leave({ next });
     },
 
