@@ -10,6 +10,9 @@ import { byElo, DUELS_TO_RANK } from './order.js';
  * @property {number} last
  */
 
+/** The share of a range, around its middle, that halves it well enough. */
+const NEAR_THE_MIDDLE = 0.25;
+
 /** Until a newcomer lands, its rating is about 1500 wherever it belongs, and so says nothing. */
 export function isEstablished(entry) {
   return !entry.opening;
@@ -59,4 +62,17 @@ export function halvingOrder(ladder, { first, last }) {
     .map((entry, rung) => ({ entry, rung, distance: Math.abs(rung - middle) }))
     .sort((a, b) => a.distance - b.distance || a.rung - b.rung)
     .map(({ entry }) => entry);
+}
+
+/**
+ * The halving order, led by the longest-owned games near the middle. Whoever beats a newcomer gains
+ * points, so a large import left to play among itself would lift its own games over the favourites.
+ * @param {Entry[]} ladder
+ * @param {Range} range
+ * @returns {Entry[]}
+ */
+export function veteransFirst(ladder, range) {
+  const order = halvingOrder(ladder, range);
+  const middle = order.splice(0, Math.ceil((range.last - range.first) * NEAR_THE_MIDDLE));
+  return [...middle.sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt)), ...order];
 }

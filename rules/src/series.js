@@ -1,11 +1,8 @@
 import { eloChange, START_ELO } from './elo.js';
-import { halvingOrder, ladderFor, openRange } from './ladder.js';
+import { halvingOrder, ladderFor, openRange, veteransFirst } from './ladder.js';
 import { SERIES_MATCHES } from './limits.js';
 import { byElo, DUELS_TO_RANK } from './order.js';
 import { isNearTie, timesMet } from './wins.js';
-
-/** The share of a range, around its middle, that halves it well enough. */
-const NEAR_THE_MIDDLE = 0.25;
 
 /** Halving a long list never reaches its ends, so an unbroken run plays its last match for one. */
 function finalOpponent(ladder, duels) {
@@ -16,18 +13,13 @@ function finalOpponent(ladder, duels) {
 
 /** The opponents to choose from, best first. */
 function candidatesFor(ladder, range, { kind, duels }) {
-  const nearest = halvingOrder(ladder, range);
+  const inRange = range.last - range.first;
   // Once the place is known, further matches check it against the nearest games.
-  if (range.first >= range.last) return nearest;
+  if (inRange <= 0) return halvingOrder(ladder, range);
 
-  const inRange = nearest.slice(0, range.last - range.first);
-  const canBeExact = inRange.length < 2 ** (SERIES_MATCHES - duels.length);
-  if (canBeExact || kind === 'rerank') return inRange;
-
-  // Whoever beats a newcomer gains points. If a large import played among itself, it would lift its
-  // own games over the favourites, so the longest-owned game near the middle takes the match.
-  const middle = inRange.splice(0, Math.ceil(inRange.length * NEAR_THE_MIDDLE));
-  return [...middle.sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt)), ...inRange];
+  const canBeExact = inRange < 2 ** (SERIES_MATCHES - duels.length);
+  const order = kind === 'placement' && !canBeExact ? veteransFirst : halvingOrder;
+  return order(ladder, range).slice(0, inRange);
 }
 
 /** The game's rating after the matches so far, which the account does not hold yet. */

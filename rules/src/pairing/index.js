@@ -110,16 +110,16 @@ export function createPairChooser() {
      * @param {Account} account
      * @param {PairOptions} options
      * @param {number} count
-     * @returns {Pair[]}
+     * @returns {Iterable<Pair>} Chosen one at a time, so that a caller can pause between them.
      */
-    queue(account, options, count) {
+    *queue(account, options, count) {
       const pairs = [];
       while (pairs.length < count) {
         const pair = choose(describeTurn(account, options, pairs), options.focus, estimate);
-        if (!pair) break;
+        if (!pair) return;
         pairs.push(pair);
+        yield pair;
       }
-      return pairs;
     },
   };
 }

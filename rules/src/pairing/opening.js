@@ -1,4 +1,4 @@
-import { halvingOrder, isEstablished, ladderFor, openRange } from '../ladder.js';
+import { isEstablished, ladderFor, openRange, veteransFirst } from '../ladder.js';
 import { DUELS_TO_RANK } from '../order.js';
 import { pairOf } from './turn.js';
 
@@ -6,7 +6,7 @@ import { pairOf } from './turn.js';
 function* newcomerPairs(turn, newcomers) {
   for (const game of newcomers) {
     const ladder = ladderFor(turn.games, game.gameId);
-    const opponents = halvingOrder(ladder, openRange(ladder, game.opening));
+    const opponents = veteransFirst(ladder, openRange(ladder, game.opening));
     for (const opponent of opponents) yield pairOf(game, opponent);
   }
 }
