@@ -1,4 +1,5 @@
 import { land, playDuel } from './answer.js';
+import { landsNextDuel } from './duel.js';
 
 function reasonToIgnore(draft, { kind, gameId, finished }) {
   const entry = draft.account.entries[gameId];
@@ -45,6 +46,9 @@ export function series(draft, event) {
   Object.assign(answers[0], restore, joins && { joinedIds: [gameId] });
   if (finished) {
     land(draft, answers.at(-1), { before, gameId, duels });
+  } else if (landsNextDuel(before[gameId])) {
+    // The re-rank was left, but it gave a newcomer its second duel, which ends its own series.
+    land(draft, answers.at(-1), { before, gameId, duels: [...before[gameId].opening, ...duels] });
   }
   return { answers };
 }

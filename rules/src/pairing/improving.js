@@ -29,14 +29,12 @@ export function* improvingPairs(turn, estimate) {
   estimate.update(turn.account.wins);
   // What a queued game needs next depends on an answer that is not in yet.
   const games = prospectsOf(turn.games.filter(isEstablished), estimate).filter(
-    ({ gameId }) => turn.timesQueued(gameId) === 0,
+    ({ gameId }) => turn.timesQueued(gameId) === 0 && !turn.isShunned(gameId),
   );
-  // A player who skips a pair often cannot judge one of its games, so neither leads again.
-  const willing = games.filter(({ gameId }) => turn.timesSkipped(gameId) === 0);
   const leads = new Set([
-    ...highest(willing, ({ lift }) => lift),
-    ...highest(willing, ({ lift }) => -lift),
-    ...highest(willing, ({ doubt }) => doubt),
+    ...highest(games, ({ lift }) => lift),
+    ...highest(games, ({ lift }) => -lift),
+    ...highest(games, ({ doubt }) => doubt),
   ]);
 
   let best = { worth: -Infinity };

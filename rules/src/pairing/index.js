@@ -31,18 +31,22 @@ function* where(pairs, isWanted) {
   for (const pair of pairs) if (isWanted(pair)) yield pair;
 }
 
+/** A game that the player keeps skipping loses its right to go first. */
+function urgentPairs(turn) {
+  return where(openingPairs(turn), (pair) => !idsOf(pair).some(turn.isShunned));
+}
+
 function* focusedPairs(turn, focus) {
   const hasGameUnder = (duels) => (pair) =>
     idsOf(pair).some((gameId) => turn.account.entries[gameId]?.duels < duels);
 
   if (focus === 'unlock') {
-    yield* where(openingPairs(turn), hasGameUnder(1));
+    yield* where(urgentPairs(turn), hasGameUnder(1));
     yield* poolPairs(turn);
-  } else if (focus === 'settling') {
+  } else if (focus === 'settling' && turn.games.some(({ duels }) => duels < DUELS_TO_RANK)) {
+    yield* urgentPairs(turn);
     yield* openingPairs(turn);
-    if (turn.games.some(({ duels }) => duels < DUELS_TO_RANK)) {
-      yield* where(poolPairs(turn), hasGameUnder(DUELS_TO_RANK));
-    }
+    yield* where(poolPairs(turn), hasGameUnder(DUELS_TO_RANK));
   } else if (focus === 'cutoff') {
     yield* cutoffPairs(turn);
   }
@@ -51,8 +55,9 @@ function* focusedPairs(turn, focus) {
 /** Every pair on offer, best first. Each source does its work only if those before it run out. */
 function* pairsByPreference(turn, focus, estimate) {
   yield* focusedPairs(turn, focus);
-  yield* openingPairs(turn);
+  yield* urgentPairs(turn);
   yield* improvingPairs(turn, estimate);
+  yield* openingPairs(turn);
   yield* remainingPairs(turn);
   if (followsRematch(turn)) yield* poolPairs(turn);
   yield* rematchPairs(turn);

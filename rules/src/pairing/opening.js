@@ -2,12 +2,22 @@ import { isEstablished, ladderFor, openRange, veteransFirst } from '../ladder.js
 import { DUELS_TO_RANK } from '../order.js';
 import { pairOf } from './turn.js';
 
-/** A newcomer meets the game that halves the places still open to it. */
+/**
+ * Opponents for a newcomer, led by those that halve the places still open to it. A queue shares
+ * its newcomers out, or the widget would show the same middle game each time.
+ * @param {import('./turn.js').Turn} turn
+ * @param {import('../account.js').Entry} [newcomer] Left out for a pool game.
+ */
+export function opponentsFor(turn, newcomer) {
+  const ladder = ladderFor(turn.games, newcomer?.gameId);
+  return veteransFirst(ladder, openRange(ladder, newcomer?.opening ?? [])).sort(
+    (a, b) => turn.timesQueued(a.gameId) - turn.timesQueued(b.gameId),
+  );
+}
+
 function* newcomerPairs(turn, newcomers) {
   for (const game of newcomers) {
-    const ladder = ladderFor(turn.games, game.gameId);
-    const opponents = veteransFirst(ladder, openRange(ladder, game.opening));
-    for (const opponent of opponents) yield pairOf(game, opponent);
+    for (const opponent of opponentsFor(turn, game)) yield pairOf(game, opponent);
   }
 }
 

@@ -1,5 +1,5 @@
-import { halvingOrder, ladderFor, openRange } from '../ladder.js';
 import { LIMITS } from '../limits.js';
+import { opponentsFor } from './opening.js';
 
 /**
  * The pool games that may be offered, with those skipped on this visit last. A queue holds each
@@ -20,10 +20,7 @@ export function offerablePool(turn) {
  */
 export function* poolPairs(turn) {
   const newIds = offerablePool(turn);
-  const ladder = ladderFor(turn.games);
-  const opponents = halvingOrder(ladder, openRange(ladder, [])).sort(
-    (a, b) => turn.timesQueued(a.gameId) - turn.timesQueued(b.gameId),
-  );
+  const opponents = opponentsFor(turn);
   for (const aId of newIds) {
     for (const { gameId } of opponents) yield { aId, bId: gameId };
   }

@@ -2,6 +2,8 @@ import { timesMet } from '../wins.js';
 
 /** The most pairs running that one game may be in. */
 const LONGEST_RUN = 3;
+/** A game skipped this often on one visit is one that the player cannot judge just now. */
+const SKIPS_TO_SHUN = 2;
 
 export const idsOf = ({ aId, bId }) => [aId, bId];
 
@@ -44,6 +46,7 @@ export function describeTurn(account, options, queued) {
   const restingIds = gamesNeedingRest(shown);
   const queuedKeys = new Set(ahead.map(keyOf));
   const skippedKeys = new Set(skipped.map(keyOf));
+  const timesSkipped = countByGame(skipped);
   const isSkipped = (pair) => skippedKeys.has(keyOf(pair));
   /** Neither the pair just shown, nor one with a game that has had its run. */
   const isVaried = (pair) =>
@@ -59,7 +62,8 @@ export function describeTurn(account, options, queued) {
     previous,
     isQueue: queued !== undefined,
     timesQueued: countByGame(ahead),
-    timesSkipped: countByGame(skipped),
+    timesSkipped,
+    isShunned: (gameId) => timesSkipped(gameId) >= SKIPS_TO_SHUN,
     isSkipped,
     isUnseen: (pair) =>
       timesMet(account.wins, pair.aId, pair.bId) === 0 && !queuedKeys.has(keyOf(pair)),
