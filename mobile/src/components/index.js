@@ -34,6 +34,7 @@ export { useColumnWidth } from './navigation/useColumnWidth.js';
 export { useFocusedSelector } from './navigation/useFocusedSelector.js';
 export { useListPadding } from './navigation/useListPadding.js';
 export { GamePicker } from './picking/GamePicker.jsx';
+export { namePlatforms } from './platforms/namePlatforms.js';
 export { NoPlatformMatch } from './platforms/NoPlatformMatch.jsx';
 export { PlatformChips } from './platforms/PlatformChips.jsx';
 export { usePlatformFilter } from './platforms/usePlatformFilter.js';

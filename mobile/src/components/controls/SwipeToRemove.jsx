@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { motion, radius, space, useTheme, withAlpha } from '../../theme/index.js';
 import { Icon } from '../text/Icon.jsx';
 import { Text } from '../text/Text.jsx';
+import { SwipeContext } from './swipeContext.js';
 
 const REMOVE_DISTANCE = 120;
 /** A flick counts for as far as it would travel in this time. */
@@ -33,6 +34,7 @@ export function SwipeToRemove({
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   useLayoutEffect(() => offset.set(0), [offset, itemKey]);
+  const isSwiping = () => Math.abs(offset.get()) > 1;
 
   const swipe = Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
@@ -73,7 +75,9 @@ export function SwipeToRemove({
         </Animated.View>
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={sliding}>{children}</Animated.View>
+        <Animated.View style={sliding}>
+          <SwipeContext value={isSwiping}>{children}</SwipeContext>
+        </Animated.View>
       </GestureDetector>
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Cover,
@@ -10,7 +10,6 @@ import {
   SwipeToRemove,
   Text,
   Touchable,
-  useColumnWidth,
   useGameFacts,
 } from '../../components/index.js';
 import { layout, space } from '../../theme/index.js';
@@ -18,13 +17,14 @@ import { Reason } from './Reason.jsx';
 import { useCardActions } from './useCardActions.js';
 
 export const COVER_WIDTH = 96;
+const ROOM_FOR_ICONS = 375;
 
 export const Card = memo(function Card({ card, style }) {
   const { t } = useTranslation();
   const { game, because } = card;
   const facts = useGameFacts(game);
   const { open, place, keep, dismiss } = useCardActions(card);
-  const isNarrow = useColumnWidth() <= layout.narrow;
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_ICONS;
 
   return (
     <Reveal testID="card" role="group" aria-label={game.name} style={style}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
@@ -26,6 +26,8 @@ export function WaitingRow({ row: { game, gameId, addedAt }, style }) {
   const position = useSelector((state) => selectPosition(state, gameId));
   const facts = useGameFacts(game);
   const { name } = game;
+  // The buttons lie over the summary's margins, since a button cannot hold another.
+  const marginBottom = layout.touch * Math.max(1, useWindowDimensions().fontScale);
 
   function remove() {
     dispatch(record({ type: 'unwait', gameId }));
@@ -41,7 +43,7 @@ export function WaitingRow({ row: { game, gameId, addedAt }, style }) {
       <Panel testID="waiting-row" role="group" aria-label={name} style={styles.panel}>
         <Touchable onPress={() => navigate('Game', { gameId })} style={styles.summary}>
           <Cover game={game} width={COVER_WIDTH} />
-          <View style={styles.words}>
+          <View style={[styles.words, { marginBottom }]}>
             <Text testID="game-name" preset="subtitle" numberOfLines={3}>
               {name}
             </Text>
@@ -79,14 +81,17 @@ export function WaitingRow({ row: { game, gameId, addedAt }, style }) {
 const styles = StyleSheet.create({
   panel: { padding: space.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  // The two buttons lie over this margin, since a button cannot hold another.
   words: {
     flex: 1,
     alignSelf: 'flex-start',
     gap: 2,
     marginRight: layout.touch - space.md,
-    marginBottom: layout.touch,
   },
-  played: { position: 'absolute', left: COVER_WIDTH + 2 * space.md, bottom: space.sm },
+  played: {
+    position: 'absolute',
+    left: COVER_WIDTH + 2 * space.md,
+    bottom: space.sm,
+    maxWidth: '64%',
+  },
   remove: { position: 'absolute', top: 2, right: 2 },
 });

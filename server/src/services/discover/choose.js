@@ -35,6 +35,17 @@ function createSieve(shelf, { owned, declined, platformIds }) {
   };
 }
 
+/** Lets a card jump a place or two, so that neighbours seldom name the same game. */
+function spreadOut(cards) {
+  const left = [...cards];
+  const spread = [];
+  const differs = ({ because }) => because.gameId !== spread.at(-1)?.because.gameId;
+  while (left.length > 0) {
+    spread.push(...left.splice(Math.max(0, left.slice(0, 3).findIndex(differs)), 1));
+  }
+  return spread;
+}
+
 /**
  * Chooses a player's cards, best first. Pure: the same knowledge and player give the same cards.
  * @param {{shelf: import('./shelf.js').Shelf, crowd: object}} knowledge
@@ -79,5 +90,5 @@ export function chooseCards(knowledge, player) {
     if (!card) break;
     cards.push(card);
   }
-  return cards;
+  return spreadOut(cards);
 }
