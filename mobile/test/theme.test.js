@@ -47,7 +47,7 @@ test('text keeps 4.5:1 on the brightest ground, whatever colour a cover has', ()
     const grounds = [
       stacked(colors.glow, colors.panelHigh),
       stacked(colors.glow, withAlpha(colors.primary, 0.13)),
-      stacked(colors.surfaceVariant),
+      stacked(colors.toast),
     ];
     const ratios = roles.flatMap((role) =>
       grounds.map((ground) => contrast(stacked(colors[role]), ground)),

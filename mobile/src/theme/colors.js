@@ -67,6 +67,7 @@ export function colorsFor(seed) {
     panelHigh: withAlpha(WHITE, 0.09),
     panelLow: withAlpha(WHITE, 0.04),
     border: withAlpha(WHITE, 0.14),
+    toast: '#303030',
     scrim: withAlpha(BLACK, 0.6),
   };
 }

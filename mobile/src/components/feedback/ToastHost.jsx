@@ -5,12 +5,12 @@ import { layout, motion, useTheme } from '../../theme/index.js';
 import { useBarClearance } from '../navigation/useBarClearance.js';
 import { Notice } from './Notice.jsx';
 
-/** Draws what `showToast` is given. Mount it once, after the navigation. */
+/** Draws what `showToast` is given. It outlives any one account, so it takes no accent. */
 export function ToastHost() {
   const { colors } = useTheme();
   const duration = useReducedMotion() ? 0 : motion.quick;
   const raised = {
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.toast,
     boxShadow: `0 6px 24px ${colors.scrim}`,
   };
 
@@ -27,7 +27,7 @@ export function ToastHost() {
           testID="toast"
           kind={kind}
           message={message}
-          action={action && { label: action.label, onPress: act }}
+          action={action && { label: action.label, kind: 'quiet', onPress: act }}
           style={raised}
         />
       </View>

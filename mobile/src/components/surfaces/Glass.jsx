@@ -2,12 +2,15 @@ import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
 import { radius, useTheme, withAlpha } from '../../theme/index.js';
 
-/** A pill of real blur. It is costly, so it is only for floating bars and sheets. */
-export function Glass({ style, children, ...viewProps }) {
+/**
+ * The raised pill of floating bars and sheets. `blurred` frosts what is behind it. A bar's backing
+ * already hides that, so there a blur would cost every scroll frame and show nothing.
+ */
+export function Glass({ blurred, style, children, ...viewProps }) {
   const { colors } = useTheme();
   return (
     <View {...viewProps} style={[styles.glass, { borderColor: colors.border }, style]}>
-      <BlurView tint="dark" intensity={40} style={styles.layer} />
+      {blurred && <BlurView tint="dark" intensity={80} style={styles.layer} />}
       <View style={[styles.layer, { backgroundColor: withAlpha(colors.surface, 0.95) }]} />
       {children}
     </View>

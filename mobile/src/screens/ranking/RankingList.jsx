@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useListPadding } from '../../components/index.js';
@@ -15,6 +15,9 @@ const SETTLING_LINE = { gameId: 'settling' };
 /** Anchoring would scroll a re-ordered list to follow whichever row was on top. */
 const UNANCHORED = { disabled: true };
 
+/** A couple of rows beyond the screen's edge: more only makes the list slower to open. */
+const DRAW_DISTANCE = 160;
+
 const keyOf = ({ gameId }) => String(gameId);
 
 function typeOf(item) {
@@ -28,14 +31,17 @@ function withSettlingLine(rows) {
 }
 
 /** The whole ranking, one game a row. */
-export const RankingList = memo(function RankingList({ rows, onLongPress }) {
+export const RankingList = memo(function RankingList({ rows, filterValue, onLongPress }) {
   const { navigate } = useNavigation();
   const list = useRef(null);
   const items = useMemo(() => withSettlingLine(rows), [rows]);
-  const shifts = useGlides(rows);
+  const shifts = useGlides(rows, filterValue);
   const open = useCallback(({ gameId }) => navigate('Game', { gameId }), [navigate]);
   const leadsList = rows[0].position === 1 && items[0] === SETTLING_LINE;
   useScrollToTop(list);
+  useLayoutEffect(() => {
+    list.current.scrollToTop({ animated: false });
+  }, [filterValue]);
 
   function renderItem({ item }) {
     if (item === SETTLING_LINE) return <SettlingLine leadsList={leadsList} style={styles.item} />;
@@ -52,6 +58,7 @@ export const RankingList = memo(function RankingList({ rows, onLongPress }) {
       ref={list}
       testID="ranking-list"
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -24,7 +24,7 @@ export const RankingRow = memo(function RankingRow({ row, onPress, onLongPress }
       position={position}
       caption={caption}
       tag={tag}
-      trailing={<MovementPill movement={movement} />}
+      trailing={movement !== 0 && <MovementPill movement={movement} />}
       aria-label={spoken.filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'longpress', label: t('ranking.actions.open') }]}
       onAccessibilityAction={() => onLongPress(row)}

@@ -34,9 +34,8 @@ export function RankingScreen() {
 
   function renderRows() {
     if (rows.length === 0) return <NoPlatformMatch filter={filter} />;
-    // Keyed by the filter, so that each list opens at its top.
     if (view === 'all')
-      return <RankingList key={filter.value} rows={rows} onLongPress={setHeldRow} />;
+      return <RankingList filterValue={filter.value} rows={rows} onLongPress={setHeldRow} />;
     return (
       <TopView
         key={filter.value}

@@ -35,11 +35,16 @@ export function glideFrom(shift) {
 
 /**
  * The shifts since the rows last changed, for as long as a glide takes. They go by game and then
- * lapse, so that scrolling, which recycles rows, animates nothing.
+ * lapse, so that scrolling, which recycles rows, animates nothing. Nor does another filter.
  */
-export function useGlides(rows) {
+export function useGlides(rows, filterValue) {
   const isStill = useReducedMotion();
   const [rested, setRested] = useState(rows);
+  const [restedFilter, setRestedFilter] = useState(filterValue);
+  if (filterValue !== restedFilter) {
+    setRestedFilter(filterValue);
+    setRested(rows);
+  }
   useEffect(() => {
     const timer = setTimeout(() => setRested(rows), PAUSE_MS + motion.slow + motion.quick);
     return () => clearTimeout(timer);
