@@ -1,7 +1,7 @@
 import { TOP_PLACES } from '@laurel/rules';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Notice, useColumnWidth, useListPadding } from '../../../components/index.js';
@@ -21,7 +21,13 @@ const MAX_COLUMNS = 5;
 const MAX_TEXT_SCALE = 1.5;
 const NO_ANCHORING = { disabled: true };
 
-const typeOfLine = (line) => (line === SETTLING_LINE ? line : 'covers');
+// These are items, not the list's header and footer, so that it draws only what is near the view.
+const PODIUM = 'podium';
+const ENDING = 'ending';
+
+const DRAW_DISTANCE = 250;
+
+const typeOf = (item) => (Array.isArray(item) ? 'line' : item);
 
 /**
  * The podium, the wall of covers down to No. 100, and the games just outside.
@@ -43,16 +49,40 @@ export const TopView = memo(function TopView({ rows, total, header, onLongPress 
     () => arrangeTop(rows, total, columns),
     [rows, total, columns],
   );
+  const items = useMemo(() => [PODIUM, ...wall, ENDING], [wall]);
+  // The first frame holds only what shows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const list = useRef(null);
   useScrollToTop(list);
 
-  function renderLine({ item: line }) {
-    if (line === SETTLING_LINE)
+  function renderItem({ item }) {
+    if (item === PODIUM) {
+      return (
+        <>
+          {podium.length > 0 ? (
+            <Podium rows={podium} width={width} onLongPress={onLongPress} />
+          ) : (
+            <Notice icon="filter-off-outline" message={t('top.noneOnPlatform')} />
+          )}
+          <PlacesFilled filled={Math.min(total, TOP_PLACES)} style={styles.filled} />
+        </>
+      );
+    }
+    if (item === SETTLING_LINE) {
       return <SettlingLine leadsList={isAllSettling} style={styles.line} />;
+    }
+    if (item === ENDING) {
+      return (
+        <View style={styles.ending}>
+          {total > TOP_PLACES && <JustOutside rows={outside} onLongPress={onLongPress} />}
+          <OpenPlaces count={Math.max(0, TOP_PLACES - total)} />
+        </View>
+      );
+    }
     return (
       <View style={styles.line}>
         {/* Keyed by column, so that a recycled line keeps its tiles. */}
-        {line.map((row, column) => (
+        {item.map((row, column) => (
           <WallTile key={column} row={row} width={tileWidth} onLongPress={onLongPress} />
         ))}
       </View>
@@ -63,28 +93,13 @@ export const TopView = memo(function TopView({ rows, total, header, onLongPress 
     <FlashList
       ref={list}
       testID="top-view"
-      data={wall}
-      getItemType={typeOfLine}
-      renderItem={renderLine}
+      data={items}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      drawDistance={drawDistance}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={NO_ANCHORING}
-      ListHeaderComponent={
-        <>
-          {header}
-          {podium.length > 0 ? (
-            <Podium rows={podium} width={width} onLongPress={onLongPress} />
-          ) : (
-            <Notice icon="filter-off-outline" message={t('top.noneOnPlatform')} />
-          )}
-          <PlacesFilled filled={Math.min(total, TOP_PLACES)} style={styles.filled} />
-        </>
-      }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {total > TOP_PLACES && <JustOutside rows={outside} onLongPress={onLongPress} />}
-          <OpenPlaces count={Math.max(0, TOP_PLACES - total)} />
-        </View>
-      }
+      ListHeaderComponent={header}
     />
   );
 });
@@ -92,5 +107,5 @@ export const TopView = memo(function TopView({ rows, total, header, onLongPress 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: GAP, paddingBottom: space.lg },
   filled: { marginVertical: space.md },
-  footer: { gap: space.xl },
+  ending: { gap: space.xl },
 });
