@@ -6,18 +6,23 @@ import { pairOf } from './turn.js';
  * Opponents for a newcomer, led by those that halve the places still open to it. A queue shares
  * its newcomers out, or the widget would show the same middle game each time.
  * @param {import('./turn.js').Turn} turn
- * @param {import('../account.js').Entry} [newcomer] Left out for a pool game.
+ * @param {import('../account.js').Entry[]} ladder
+ * @param {import('../ladder.js').Match[]} opening The newcomer's duels so far.
  */
-export function opponentsFor(turn, newcomer) {
-  const ladder = ladderFor(turn.games, newcomer?.gameId);
-  return veteransFirst(ladder, openRange(ladder, newcomer?.opening ?? [])).sort(
+export function opponentsFor(turn, ladder, opening) {
+  return veteransFirst(ladder, openRange(ladder, opening)).sort(
     (a, b) => turn.timesQueued(a.gameId) - turn.timesQueued(b.gameId),
   );
 }
 
 function* newcomerPairs(turn, newcomers) {
+  if (newcomers.length === 0) return;
+  // Thousands of imports may each be tried against a tiny list, so they are set aside only once.
+  const listed = turn.games.filter(({ state }) => state !== 'pending');
+  const rivals = [...new Set([...listed, ...newcomers.slice(0, 2)])];
   for (const game of newcomers) {
-    for (const opponent of opponentsFor(turn, game)) yield pairOf(game, opponent);
+    const ladder = ladderFor(rivals, game.gameId);
+    for (const opponent of opponentsFor(turn, ladder, game.opening)) yield pairOf(game, opponent);
   }
 }
 

@@ -1,3 +1,4 @@
+import { ladderFor } from '../ladder.js';
 import { LIMITS } from '../limits.js';
 import { opponentsFor } from './opening.js';
 
@@ -20,7 +21,7 @@ export function offerablePool(turn) {
  */
 export function* poolPairs(turn) {
   const newIds = offerablePool(turn);
-  const opponents = opponentsFor(turn);
+  const opponents = opponentsFor(turn, ladderFor(turn.games), []);
   for (const aId of newIds) {
     for (const { gameId } of opponents) yield { aId, bId: gameId };
   }
