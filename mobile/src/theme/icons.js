@@ -4,8 +4,6 @@ import alertCircleOutline from '@iconify-icons/mdi/alert-circle-outline.js';
 import apple from '@iconify-icons/mdi/apple.js';
 import arrowDownBold from '@iconify-icons/mdi/arrow-down-bold.js';
 import arrowLeft from '@iconify-icons/mdi/arrow-left.js';
-import arrowRight from '@iconify-icons/mdi/arrow-right.js';
-import arrowTopLeft from '@iconify-icons/mdi/arrow-top-left.js';
 import arrowUpBold from '@iconify-icons/mdi/arrow-up-bold.js';
 import bell from '@iconify-icons/mdi/bell.js';
 import bellOffOutline from '@iconify-icons/mdi/bell-off-outline.js';
@@ -16,7 +14,6 @@ import checkCircle from '@iconify-icons/mdi/check-circle.js';
 import checkboxBlankCircleOutline from '@iconify-icons/mdi/checkbox-blank-circle-outline.js';
 import chevronDown from '@iconify-icons/mdi/chevron-down.js';
 import chevronRight from '@iconify-icons/mdi/chevron-right.js';
-import chevronUp from '@iconify-icons/mdi/chevron-up.js';
 import clipboardTextOutline from '@iconify-icons/mdi/clipboard-text-outline.js';
 import close from '@iconify-icons/mdi/close.js';
 import closeCircle from '@iconify-icons/mdi/close-circle.js';
@@ -33,7 +30,6 @@ import github from '@iconify-icons/mdi/github.js';
 import google from '@iconify-icons/mdi/google.js';
 import history from '@iconify-icons/mdi/history.js';
 import imageOutline from '@iconify-icons/mdi/image-outline.js';
-import incognito from '@iconify-icons/mdi/incognito.js';
 import informationOutline from '@iconify-icons/mdi/information-outline.js';
 import linkVariant from '@iconify-icons/mdi/link-variant.js';
 import lockOutline from '@iconify-icons/mdi/lock-outline.js';
@@ -42,17 +38,13 @@ import magnify from '@iconify-icons/mdi/magnify.js';
 import microphone from '@iconify-icons/mdi/microphone.js';
 import microphoneOff from '@iconify-icons/mdi/microphone-off.js';
 import openInNew from '@iconify-icons/mdi/open-in-new.js';
-import palette from '@iconify-icons/mdi/palette.js';
 import plus from '@iconify-icons/mdi/plus.js';
 import podiumGold from '@iconify-icons/mdi/podium-gold.js';
 import refresh from '@iconify-icons/mdi/refresh.js';
 import scaleBalance from '@iconify-icons/mdi/scale-balance.js';
 import shareVariant from '@iconify-icons/mdi/share-variant.js';
-import shieldCheckOutline from '@iconify-icons/mdi/shield-check-outline.js';
 import skipNext from '@iconify-icons/mdi/skip-next.js';
-import star from '@iconify-icons/mdi/star.js';
 import stop from '@iconify-icons/mdi/stop.js';
-import swapHorizontal from '@iconify-icons/mdi/swap-horizontal.js';
 import swordCross from '@iconify-icons/mdi/sword-cross.js';
 import timerSand from '@iconify-icons/mdi/timer-sand.js';
 import translate from '@iconify-icons/mdi/translate.js';
@@ -70,8 +62,6 @@ export const ICONS = {
   apple,
   'arrow-down-bold': arrowDownBold,
   'arrow-left': arrowLeft,
-  'arrow-right': arrowRight,
-  'arrow-top-left': arrowTopLeft,
   'arrow-up-bold': arrowUpBold,
   bell,
   'bell-off-outline': bellOffOutline,
@@ -82,7 +72,6 @@ export const ICONS = {
   'checkbox-blank-circle-outline': checkboxBlankCircleOutline,
   'chevron-down': chevronDown,
   'chevron-right': chevronRight,
-  'chevron-up': chevronUp,
   'clipboard-text-outline': clipboardTextOutline,
   close,
   'close-circle': closeCircle,
@@ -99,7 +88,6 @@ export const ICONS = {
   google,
   history,
   'image-outline': imageOutline,
-  incognito,
   'information-outline': informationOutline,
   'link-variant': linkVariant,
   'lock-outline': lockOutline,
@@ -108,17 +96,13 @@ export const ICONS = {
   microphone,
   'microphone-off': microphoneOff,
   'open-in-new': openInNew,
-  palette,
   plus,
   'podium-gold': podiumGold,
   refresh,
   'scale-balance': scaleBalance,
   'share-variant': shareVariant,
-  'shield-check-outline': shieldCheckOutline,
   'skip-next': skipNext,
-  star,
   stop,
-  'swap-horizontal': swapHorizontal,
   'sword-cross': swordCross,
   'timer-sand': timerSand,
   translate,

@@ -28,7 +28,9 @@ export function Overlay({ visible, label, placement, maxWidth, onClose, children
     >
       <View style={[styles.frame, frame]} onAccessibilityEscape={onClose}>
         <Reveal rise={32} style={[styles.pane, { maxWidth }]}>
-          <Glass style={styles.glass}>{children}</Glass>
+          <Glass blurred style={styles.glass}>
+            {children}
+          </Glass>
         </Reveal>
         <Reveal style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
           <Pressable
