@@ -18,8 +18,7 @@ export async function up(db) {
     create table search_names_unrated partition of search_names for values in (false);
 
     create index on search_names (key, prominence desc);
-    -- Every search reads the whole pending list, so it is kept short.
-    create index on search_names using gin (terms) with (gin_pending_list_limit = 64);
+    create index on search_names using gin (terms);
 
     -- Two words one typo apart become equal once each has lost at most one letter.
     create function search_word_variants(word text) returns text[]

@@ -1,3 +1,4 @@
+import { runPrepared } from './connection.js';
 import { GAME_COLUMNS, toGame } from './games.js';
 
 const NAME = 'game_id as "gameId", position, prominence, year, name, key, parts';
@@ -14,32 +15,36 @@ export function namesStartingWith(key) {
   };
 }
 
-/** The best-known names that meet every tsquery in `conditions`. */
+/**
+ * Asks the index for the `indexed` tsqueries only. "materialized" keeps the filters and the limit
+ * out of that plan, while its rows are still read only as needed.
+ */
+const namesMeeting = (table, { indexed, filters }) => `
+  with found as materialized (select * from ${table} where ${meetsAll(indexed)})
+  select ${NAME} from found where ${meetsAll(filters) || 'true'}`;
+
+/** The best-known names that meet every condition. */
 export function ratedNames(conditions, { limit = 150, leastProminence = -Infinity } = {}) {
   return {
-    sql: `select ${NAME} from search_names_rated where ${meetsAll(conditions)} and prominence >= ?
-          order by prominence desc limit ?`,
-    bindings: [...conditions, leastProminence, limit],
+    sql: `${namesMeeting('search_names_rated', conditions)} and prominence >= ?
+          order by prominence desc limit ${limit}`,
+    bindings: [...conditions.indexed, ...conditions.filters, leastProminence],
   };
 }
 
-/**
- * Unrated matches can be too many to sort, so the first found are taken. The index is asked for
- * `conditions` only; "materialized" keeps `filters` and the limit out of that plan, while its rows
- * are still read only as needed.
- */
-export function unratedNames(conditions, filters = []) {
+/** Unrated matches can be too many to sort, so the first found are taken. */
+export function unratedNames(conditions) {
   return {
-    sql: `with found as materialized (
-            select * from search_names_unrated where ${meetsAll(conditions)}
-          )
-          select ${NAME} from found where ${meetsAll(filters) || 'true'} limit 100`,
-    bindings: [...conditions, ...filters],
+    sql: `${namesMeeting('search_names_unrated', conditions)} limit 100`,
+    bindings: [...conditions.indexed, ...conditions.filters],
   };
 }
 
+/** @returns the rows that were replaced */
 export async function replaceNames(trx, gameIds, names) {
-  await trx.raw('delete from search_names where game_id = any(?)', [gameIds]);
+  const replaced = await trx('search_names')
+    .whereRaw('game_id = any(?)', [gameIds])
+    .delete(['parts']);
   await trx.raw(
     `insert into search_names (game_id, position, rated, prominence, year, name, key, parts, terms)
      select game_id, position, rated, prominence, year, name, key, parts, array_to_tsvector(terms)
@@ -47,41 +52,46 @@ export async function replaceNames(trx, gameIds, names) {
        prominence real, year smallint, name text, key text, parts text, terms text[])`,
     [JSON.stringify(names)],
   );
+  // New GIN entries wait in a list that every search would have to read from end to end.
+  await trx.raw(`select gin_clean_pending_list('search_names_rated_terms_idx'),
+                        gin_clean_pending_list('search_names_unrated_terms_idx')`);
+  return replaced;
 }
 
-export async function addWords(trx, words) {
+/** @param {[word: string, change: number][]} changes */
+export async function addWordUses(trx, changes) {
   // A fixed order keeps two writers from deadlocking.
   await trx.raw(
-    'insert into search_words select unnest(?::text[]) order by 1 on conflict do nothing',
-    [words],
+    `insert into search_words (word, uses) select * from unnest(?::text[], ?::integer[]) order by 1
+     on conflict (word) do update set uses = search_words.uses + excluded.uses`,
+    [changes.map(([word]) => word), changes.map(([, change]) => change)],
   );
 }
 
-/** Those of `words` that some title holds. */
+/** @returns {Promise<Map<string, number>>} those of `words` that names hold, and how many do */
 export async function findKnownWords(db, words) {
-  if (words.length === 0) return new Set();
-  return new Set(await db('search_words').whereRaw('word = any(?)', [words]).pluck('word'));
+  if (words.length === 0) return new Map();
+  const sql = 'select word, uses from search_words where word = any(?) and uses > 0';
+  const rows = await runPrepared(db, sql, [words]);
+  return new Map(rows.map(({ word, uses }) => [word, uses]));
 }
 
 /** Every title word within one typo of any of `words`, along with some that are two away. */
 export async function findSimilarWords(db, words) {
   if (words.length === 0) return [];
-  const { rows } = await db.raw(
-    `select distinct word from unnest(?::text[]) as typed
-     join search_words on search_word_variants(word) && search_word_variants(typed)`,
-    [words],
-  );
-  return rows.map((row) => row.word);
+  const sql = `select word, uses from unnest(?::text[]) as typed
+    join search_words on search_word_variants(word) && search_word_variants(typed)`;
+  return runPrepared(db, sql, [words]);
 }
 
 /** Fetches several of the selections above in one round trip. */
 export async function findNames(db, selections) {
   if (selections.length === 0) return [];
-  const { rows } = await db.raw(
+  return runPrepared(
+    db,
     selections.map(({ sql }) => `(${sql})`).join(' union '),
     selections.flatMap(({ bindings }) => bindings),
   );
-  return rows;
 }
 
 export function findNamesByKeys(db, keys) {
@@ -93,6 +103,7 @@ export function findNamesByKeys(db, keys) {
 
 /** @returns {Promise<Map<number, object>>} the games by id, without those since hidden */
 export async function findVisibleGames(db, ids) {
-  const rows = await db('games').select(GAME_COLUMNS).whereRaw('id = any(?) and not hidden', [ids]);
+  const sql = `select ${GAME_COLUMNS.join()} from games where id = any(?) and not hidden`;
+  const rows = await runPrepared(db, sql, [ids]);
   return new Map(rows.map((row) => [row.id, toGame(row)]));
 }

@@ -1,6 +1,6 @@
-import { addWords, findVisibleGames, replaceNames } from '../../db/search.js';
+import { addWordUses, findVisibleGames, replaceNames } from '../../db/search.js';
 import { findByTitles } from './exactTitles.js';
-import { nameRowsOf, vocabularyOf } from './indexing.js';
+import { changesInUse, nameRowsOf } from './indexing.js';
 import { findGameIds } from './passes.js';
 
 const PAGE_SIZE = 20;
@@ -12,8 +12,8 @@ export function createSearch({ db }) {
     async indexGames(trx, gameRows) {
       const gameIds = gameRows.map((game) => game.id);
       const names = gameRows.filter((game) => !game.hidden).flatMap(nameRowsOf);
-      await replaceNames(trx, gameIds, names);
-      await addWords(trx, vocabularyOf(names));
+      const replaced = await replaceNames(trx, gameIds, names);
+      await addWordUses(trx, changesInUse(names, replaced));
     },
 
     /** @returns {Promise<{games: object[], nextOffset: number | null}>} the likeliest game first */

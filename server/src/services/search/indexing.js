@@ -50,8 +50,15 @@ export function nameRowsOf(game) {
   return [...rows.values()];
 }
 
-/** The words of these names that a misspelt or run-together query could be corrected to. */
-export function vocabularyOf(nameRows) {
-  const words = new Set(nameRows.flatMap((row) => unpackParts(row.parts).flat()));
-  return [...words].filter((word) => word.length > 1 && !isDigits(word));
+/** How many more names hold each word once `added` replace `removed`, as [word, change] pairs. */
+export function changesInUse(added, removed) {
+  const changes = new Map();
+  const count = (names, step) => {
+    for (const word of names.flatMap(({ parts }) => [...new Set(unpackParts(parts).flat())])) {
+      changes.set(word, (changes.get(word) ?? 0) + step);
+    }
+  };
+  count(added, 1);
+  count(removed, -1);
+  return [...changes].filter(([word, change]) => word && change !== 0);
 }

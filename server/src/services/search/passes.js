@@ -9,13 +9,15 @@ import {
   wordsToLookUp,
 } from './shortlist.js';
 
-// About the most that a famous game can score in each later pass. Above it, the pass is skipped.
+// About the most that a famous game can score through a typo.
 const BEST_CORRECTED_SCORE = 8;
-const BEST_LOOSE_SCORE = 2;
+// About what an obscure game scores for its whole title with a typo.
+const PLAUSIBLE_SCORE = -1;
 // A guess further than this below the best result is only clutter.
 const NEAR_SCORE = 3;
-// Three letters that match something are taken as meant: a typo could make them anything.
-const SHORTEST_DOUBTED = 4;
+// A query that matches something is doubted only between these lengths. A typo could turn a shorter
+// one into anything, and seldom turns a longer one into another title.
+const DOUBTED_LENGTHS = { from: 4, to: 16 };
 
 /**
  * The games that `text` may mean, the likeliest first. Each pass assumes more went wrong than the
@@ -39,13 +41,14 @@ export async function findGameIds(db, text) {
   const names = await findNames(db, shortlistAsTyped(query, knownWords));
   scored.push(...scoreNames(query, names, { allowMistake: false }));
 
-  const mayBeMistaken =
-    query.words.length > 0 && (scored.length === 0 || query.key.length >= SHORTEST_DOUBTED);
+  const { length } = query.key;
+  const isDoubted = length >= DOUBTED_LENGTHS.from && length <= DOUBTED_LENGTHS.to;
+  const mayBeMistaken = query.words.length > 0 && (scored.length === 0 || isDoubted);
   if (mayBeMistaken && bestScore() < BEST_CORRECTED_SCORE) {
     const similarWords = await findSimilarWords(db, correctableWords(query, knownWords));
     await guess(shortlistCorrected(query, knownWords, similarWords, bestScore() - NEAR_SCORE));
   }
-  if (mayBeMistaken && bestScore() < BEST_LOOSE_SCORE) {
+  if (mayBeMistaken && bestScore() < PLAUSIBLE_SCORE) {
     await guess(shortlistLoosely(query, knownWords));
   }
   return rankGames(scored);

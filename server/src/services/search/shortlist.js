@@ -1,6 +1,6 @@
-// Chooses which names to fetch. The tsquery conditions only have to let the right name in;
-// matching.js judges it. Words hold letters and digits alone, so they need no escaping.
+// Chooses which names to fetch. It only has to let the right one in; matching.js judges them.
 import { namesStartingWith, ratedNames, unratedNames } from '../../db/search.js';
+import { allOf, anyOf, exactly, rarestFirst, startingWith } from './conditions.js';
 import { INITIALS_LENGTH, initialsTerm } from './indexing.js';
 import { isDigits } from './numerals.js';
 import { isOneTypoApart, piecesOf, splitsOf } from './spelling.js';
@@ -9,17 +9,15 @@ import { isOneTypoApart, piecesOf, splitsOf } from './spelling.js';
 const MOST_WORDS_REQUIRED = 4;
 // A shorter word is one typo away from too many others to look them up.
 const SHORTEST_CORRECTED = 3;
+// Asking the index for more unrated names than this is slow, and finds none in particular.
+const TOO_VAGUE = 10_000;
 const RATED = { rated: true };
 const UNRATED = { rated: false };
 
-const exactly = (term) => `'${term}'`;
-const startingWith = (term) => `'${term}':*`;
-const anyOf = (conditions) => `(${[...new Set(conditions)].join('|')})`;
-const allOf = (conditions) => `(${[...new Set(conditions)].join('&')})`;
-
 function asInitials(text) {
   const couldBe = text.length >= 2 && text.length <= INITIALS_LENGTH && /^\d*[a-z]\w*$/.test(text);
-  return couldBe ? [startingWith(initialsTerm(text))] : [];
+  // Initials spread evenly over the alphabet, so they are far rarer than a word's first letters.
+  return couldBe ? [{ ...startingWith(initialsTerm(text)), size: 1e5 / 12 ** text.length }] : [];
 }
 
 function requiredWords(query, shortest = 1) {
@@ -34,10 +32,9 @@ function requiredWords(query, shortest = 1) {
 
 /** Whatever in the query might be a word of some title: its words, their pieces and their joins. */
 export function wordsToLookUp(query) {
-  const spans = query.spans
-    .flat()
-    .filter(({ text, joined }) => joined || text.length >= SHORTEST_CORRECTED);
-  return [...spans.map(({ text }) => text), ...query.words.flatMap(piecesOf)];
+  if (query.key.length < SHORTEST_CORRECTED) return [];
+  const spans = query.spans.flat().flatMap(({ text, numeral }) => numeral ?? text);
+  return [...spans, ...query.words.flatMap((word) => [`${word}s`, ...piecesOf(word)])];
 }
 
 /** The ways a correctly spelt word of the query can show up among a name's terms. */
@@ -47,15 +44,17 @@ function readingsOf(word, query, knownWords, { rated }) {
   const joins = query.spans
     .flat()
     .filter((span) => span.joined && span.start <= start && start < span.end);
+  const whole = (term) => exactly(term, knownWords.get(term) ?? 0);
+  const opening = (term) => startingWith(term, knownWords.get(term));
   return [
-    canBeCutShort ? startingWith(text) : exactly(text),
-    ...(numeral ?? [`${text}s`]).map(exactly),
+    canBeCutShort ? opening(text) : whole(text),
+    ...(numeral ?? [`${text}s`]).map(whole),
     ...asInitials(text),
-    ...splitsOf(text, knownWords).map((split) => allOf(split.map(exactly))),
+    ...splitsOf(text, knownWords).map((split) => allOf(split.map(whole))),
     ...joins.flatMap((join) => {
       if (/\d/.test(join.text)) return asInitials(join.text);
-      if (join.last) return startingWith(join.text);
-      return knownWords.has(join.text) ? exactly(join.text) : [];
+      if (join.last) return { ...opening(join.text), size: whole(join.text).size };
+      return knownWords.has(join.text) ? whole(join.text) : [];
     }),
   ];
 }
@@ -65,15 +64,12 @@ const holding = (words, query, knownWords, tier) =>
 
 /** Selects the names that start with the query or hold every word of it. */
 export function shortlistAsTyped(query, knownWords) {
-  // These are in too many unrated titles to look up, so they only filter what other words found.
-  const isVague = ({ text, last, optional }) => optional || (last && /^[a-z]{1,2}$/.test(text));
   const required = requiredWords(query);
-  const telling = required.filter((word) => !isVague(word));
-  const unrated = (words) => holding(words, query, knownWords, UNRATED);
+  const unrated = holding(required, query, knownWords, UNRATED);
   return [
     namesStartingWith(query.key),
-    required.length > 0 && ratedNames(holding(required, query, knownWords, RATED)),
-    telling.length > 0 && unratedNames(unrated(telling), unrated(required.filter(isVague))),
+    required.length > 0 && ratedNames(rarestFirst(holding(required, query, knownWords, RATED))),
+    unrated.some(({ size }) => size < TOO_VAGUE) && unratedNames(rarestFirst(unrated)),
   ].filter(Boolean);
 }
 
@@ -93,10 +89,16 @@ export function correctableWords(query, knownWords) {
 export function shortlistCorrected(query, knownWords, similarWords, leastProminence) {
   const required = requiredWords(query, SHORTEST_CORRECTED);
   const corrections = required.map(({ text }) =>
-    similarWords.filter((similar) => isOneTypoApart(text, similar)).map(exactly),
+    similarWords
+      .filter(({ word }) => isOneTypoApart(text, word))
+      .map(({ word, uses }) => exactly(word, uses)),
   );
   const corrected = (tier) =>
-    holding(required, query, knownWords, tier).map((word, at) => anyOf([word, ...corrections[at]]));
+    rarestFirst(
+      holding(required, query, knownWords, tier).map((word, at) =>
+        anyOf([word, ...corrections[at]]),
+      ),
+    );
   return [
     ratedNames(corrected(RATED), { leastProminence }),
     leastProminence <= 0 && unratedNames(corrected(UNRATED)),
@@ -107,8 +109,9 @@ export function shortlistCorrected(query, knownWords, similarWords, leastPromine
 export function shortlistLoosely(query, knownWords) {
   const required = requiredWords(query, SHORTEST_CORRECTED);
   if (required.length === 1) {
-    return [ratedNames([startingWith([...required[0].text].slice(0, 3).join(''))], { limit: 60 })];
+    const opening = startingWith([...required[0].text].slice(0, 3).join(''));
+    return [ratedNames(rarestFirst([opening]), { limit: 60 })];
   }
   const words = holding(required, query, knownWords, RATED);
-  return words.map((_, at) => ratedNames(words.toSpliced(at, 1), { limit: 30 }));
+  return words.map((_, at) => ratedNames(rarestFirst(words.toSpliced(at, 1)), { limit: 30 }));
 }

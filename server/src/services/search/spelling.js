@@ -1,4 +1,4 @@
-import { isDigits, numeralForms } from './numerals.js';
+import { isDigits } from './numerals.js';
 
 const LONGEST_PIECE = 14;
 const SPLITS_KEPT = 4;
@@ -31,9 +31,7 @@ export function piecesOf(word) {
 export function splitsOf(word, knownWords) {
   if (!isSplittable(word)) return [];
   const isWord = (piece, start) =>
-    knownWords.has(piece) ||
-    (piece.length === 1 &&
-      (start === 0 || piece === 'a' || piece === 'z' || Boolean(numeralForms(piece))));
+    piece.length > 1 ? knownWords.has(piece) : start === 0 || 'aivxz'.includes(piece);
 
   const endingAt = [[[]]];
   for (let end = 1; end <= word.length; end += 1) {
@@ -46,5 +44,6 @@ export function splitsOf(word, knownWords) {
       .slice(0, SPLITS_KEPT);
   }
   // Almost any two letters are a word in some title, so a split into scraps means nothing.
-  return endingAt[word.length].filter((split) => split.length <= Math.max(2, word.length / 2.5));
+  const mostPieces = knownWords.has(word) ? 2 : Math.max(2, word.length / 2.5);
+  return endingAt[word.length].filter((split) => split.length <= mostPieces);
 }
