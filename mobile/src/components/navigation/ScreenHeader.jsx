@@ -19,7 +19,7 @@ export function ScreenHeader({ title, subtitle, onBack, backLabel, actions, styl
             style={styles.back}
           />
         )}
-        <View style={styles.title}>
+        <View style={onBack ? styles.titleAfterBack : styles.title}>
           {Boolean(title) && <Heading preset={onBack ? 'figure' : 'heading'}>{title}</Heading>}
         </View>
         {actions}
@@ -31,7 +31,15 @@ export function ScreenHeader({ title, subtitle, onBack, backLabel, actions, styl
 
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingBottom: space.sm },
-  row: { minHeight: layout.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  row: {
+    minHeight: layout.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   back: { marginLeft: -space.sm },
-  title: { flex: 1 },
+  titleAfterBack: { flex: 1 },
+  // With large text, the actions drop to a line of their own rather than squeeze the title.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

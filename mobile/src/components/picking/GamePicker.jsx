@@ -32,7 +32,7 @@ const WIDEST_LIST_COVER = 140;
 export function GamePicker({ source, minimum, labelFor, onAdded, ...screenProps }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { games, isReady, problem, isLoading, retry } = useStarterGames();
+  const { games, problem, isLoading, retry } = useStarterGames();
   const [picks, setPicks] = useState([]);
   const [limit, setLimit] = useState(PAGE);
   const shown = useMemo(() => games.slice(0, limit), [games, limit]);
@@ -59,28 +59,31 @@ export function GamePicker({ source, minimum, labelFor, onAdded, ...screenProps 
     if (reason !== 'collection_full') onAdded();
   }
 
-  function renderEmpty() {
-    if (isReady)
-      return (
-        <EmptyState
-          icon="trophy"
-          title={t('onboarding.exhausted.title')}
-          message={t('onboarding.exhausted.message')}
-        />
-      );
-    if (!problem) return <PickSkeleton />;
+  if (problem) {
+    const isExhausted = problem === 'exhausted';
     return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t(`onboarding.${problem}.title`)}
-        message={t(`onboarding.${problem}.message`)}
-      >
-        <Button icon="refresh" label={t('common.retry')} busy={isLoading} onPress={retry} />
-      </EmptyState>
+      <Screen scroll {...screenProps}>
+        <EmptyState
+          icon={isExhausted ? 'trophy' : 'cloud-off-outline'}
+          title={t(`onboarding.${problem}.title`)}
+          message={t(`onboarding.${problem}.message`)}
+        >
+          {!isExhausted && (
+            <Button icon="refresh" label={t('common.retry')} busy={isLoading} onPress={retry} />
+          )}
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (games.length === 0) {
+    return (
+      <Screen flush {...screenProps}>
+        <PickSkeleton style={padding} />
+      </Screen>
     );
   }
 
-  const footer = games.length > 0 && (
+  const footer = (
     <Button
       kind={missing > 0 ? 'quiet' : 'gradient'}
       disabled={missing > 0}
@@ -113,7 +116,6 @@ export function GamePicker({ source, minimum, labelFor, onAdded, ...screenProps 
             onToggle={toggle}
           />
         )}
-        ListEmptyComponent={renderEmpty()}
         ListFooterComponent={limit < games.length ? showMore : null}
         contentContainerStyle={padding}
       />

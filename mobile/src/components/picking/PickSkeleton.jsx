@@ -5,10 +5,15 @@ import { Skeleton } from '../feedback/Skeleton.jsx';
 
 const TILES = 12;
 
-export function PickSkeleton() {
+export function PickSkeleton({ style }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.grid}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.grid, style]}
+    >
       {Array.from({ length: TILES }, (_, index) => (
         <View key={index} style={styles.tile}>
           <Skeleton rounded={0} style={styles.cover} />
@@ -20,7 +25,7 @@ export function PickSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flex: 1, overflow: 'hidden', flexDirection: 'row', flexWrap: 'wrap' },
   tile: { width: '33.3%', gap: space.md, padding: 7, paddingBottom: space.xl },
   cover: { aspectRatio: layout.coverRatio },
 });

@@ -9,7 +9,7 @@ const RETRY_MS = 8000;
 
 /**
  * The well-known games that the player has said nothing about yet, best known first.
- * `problem` says why there is no pool to take them from: `offline` or `failed`.
+ * `problem` says why there are none: `offline`, `failed` or `exhausted`. It is false while they load.
  */
 export function useStarterGames() {
   const dispatch = useDispatch();
@@ -40,10 +40,10 @@ export function useStarterGames() {
     return () => clearInterval(timer);
   }, [dispatch, isReady, isOnline]);
 
+  const loadProblem = isOnline ? hasFailed && 'failed' : 'offline';
   return {
     games,
-    isReady,
-    problem: !isReady && (isOnline ? hasFailed && 'failed' : 'offline'),
+    problem: isReady ? games.length === 0 && 'exhausted' : loadProblem,
     isLoading: status === 'loading',
     retry: () => dispatch(refreshPool()),
   };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Icon,
@@ -16,6 +16,9 @@ import {
 } from '../../store/account/selectors.js';
 import { layout, radius, space, useTheme } from '../../theme/index.js';
 
+/** Past this scale the row and Add more no longer fit side by side. */
+const LARGE_TEXT = 1.2;
+
 const selectDuelCount = (state) => selectAccount(state).duelCount;
 
 /** What sits above the games: those not measured, what waits to sync and, if asked for, Add more. */
@@ -23,6 +26,7 @@ export function ListHeader({ offersMore }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { navigate } = useNavigation();
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const games = useFocusedSelector(selectGameCount);
   const duels = useFocusedSelector(selectDuelCount);
   const notMeasured = games - useFocusedSelector(selectMeasuredCount);
@@ -31,7 +35,7 @@ export function ListHeader({ offersMore }) {
   return (
     <View>
       {(offersMore || notMeasured > 0) && (
-        <View style={[styles.row, styles.spaced]}>
+        <View style={[!hasLargeText && styles.row, styles.spaced]}>
           {notMeasured > 0 ? (
             <Touchable
               onPress={() => navigate('NotMeasured')}
@@ -73,7 +77,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   spaced: { marginBottom: space.sm },
   notMeasured: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: layout.touch,
     paddingLeft: space.md,
     paddingRight: space.sm,
@@ -81,6 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     borderWidth: 1,
   },
-  words: { flex: 1 },
-  addMore: { maxWidth: '50%', marginHorizontal: -space.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
+  addMore: { marginHorizontal: -space.sm },
 });
