@@ -52,7 +52,7 @@ test('it takes two picks, and unpicking one renumbers the rest', async ({
   await tile(page, first).click();
   await expect(button(page, 'Pick 1 game to continue')).toBeDisabled();
 
-  await tile(page, second).click();
+  await tile(page, second).press('Space');
   await tile(page, third).press('Enter');
   await tile(page, first).click();
 
