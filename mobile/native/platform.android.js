@@ -5,9 +5,10 @@ import { createAndroidWidget } from './android/widget.jsx';
 export const platform = {
   sharedRoot: Paths.document,
   createWidget: createAndroidWidget,
-  // The ranking and search are in the menu already, as the shortcuts that the assistant uses.
-  menuIcons: { game: 'shortcut_game' },
   triggerAt,
   nameChannel,
   listenWhileShut,
+
+  /** The icon's menu and the assistant open plain links, fixed in shortcuts.xml. */
+  createShortcuts: () => ({ async update() {} }),
 };

@@ -15,6 +15,8 @@ export const SYSTEM_STRINGS = {
       shortcut_ranking_long: 'My ranking',
       shortcut_search: 'Search',
       shortcut_search_long: 'Search for a game',
+      shortcut_game: 'My No. 1',
+      shortcut_game_long: 'My No. 1 game',
     },
   },
   es: {
@@ -29,6 +31,8 @@ export const SYSTEM_STRINGS = {
       shortcut_ranking_long: 'Mi ranking',
       shortcut_search: 'Buscar',
       shortcut_search_long: 'Buscar un juego',
+      shortcut_game: 'Mi n.º 1',
+      shortcut_game_long: 'Mi juego n.º 1',
     },
   },
 };

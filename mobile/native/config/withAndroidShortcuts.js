@@ -15,9 +15,9 @@ const NAMESPACE = 'xmlns:android="http://schemas.android.com/apk/res/android"';
 const OPENS_APP = `android:action="android.intent.action.VIEW" android:targetPackage="${APP_ID}" android:targetClass="${APP_ID}.MainActivity"`;
 
 /** An entry of the icon's menu, which the assistant also opens when it hears either label. */
-const shortcut = (id) => `
+const shortcut = (id, link) => `
   <shortcut android:shortcutId="${id}" android:icon="@drawable/shortcut_${id}" android:shortcutShortLabel="@string/shortcut_${id}" android:shortcutLongLabel="@string/shortcut_${id}_long">
-    <intent ${OPENS_APP} android:data="${linkTo[id]()}" />
+    <intent ${OPENS_APP} android:data="${link}" />
     <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
       <parameter-binding android:key="feature" android:value="@string/shortcut_${id}" />
     </capability-binding>
@@ -48,8 +48,9 @@ const resources = (colors) => ({
     `<shortcuts ${NAMESPACE}>`,
     capability({ name: 'OPEN_APP_FEATURE', parameter: 'feature', screen: 'game', key: 'name' }),
     capability({ name: 'GET_THING', parameter: 'thing.name', screen: 'search', key: 'q' }),
-    shortcut('ranking'),
-    shortcut('search'),
+    shortcut('ranking', linkTo.ranking()),
+    shortcut('search', linkTo.search()),
+    shortcut('game', linkTo.topGame()),
     '\n</shortcuts>',
   ].join(''),
   'drawable/shortcut_ranking.xml': icon(podium, colors),

@@ -40,8 +40,8 @@ export const linking = {
 /** Signed out there is one screen, so the last account's address does not linger. */
 export const signedOutLinking = { ...ADDRESSES_ONLY, config: { screens: { SignIn: '' } } };
 
-/** The app itself, the end of a sign-in, and steps of a flow, which have an address only for Back. */
-const LEADS_NOWHERE = /^\/*((signed-in|series|welcome)\b|$)/;
+/** The app itself, and steps of a flow, which have an address only for Back. */
+const LEADS_NOWHERE = /^\/*((series|welcome)\b|$)/;
 const DUEL_FOCUSES = ['unlock', 'settling', 'cutoff'];
 const RANKING = { name: 'Ranking' };
 
@@ -56,7 +56,9 @@ const WITH_PARAMS = {
   Search: ({ q }) => ({ name: 'Search', params: textOf(q) ? { q: textOf(q) } : undefined }),
 
   Game({ gameId, name }, { state }) {
-    const id = gameIdOf(gameId) ?? matchSpokenName(textOf(name), selectOwnedGames(state))?.id;
+    const owned = selectOwnedGames(state);
+    const meant = gameId === 'top' ? owned[0] : matchSpokenName(textOf(name), owned);
+    const id = gameIdOf(gameId) ?? meant?.id;
     return id ? { name: 'Game', params: { gameId: id } } : WITH_PARAMS.Search({ q: name });
   },
 

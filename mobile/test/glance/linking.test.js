@@ -16,6 +16,7 @@ test.each(
   [
     [linkTo.ranking(), 'Ranking'],
     [linkTo.results(), 'Results'],
+    [linkTo.topGame(), 'Game', { gameId: 1 }],
     [linkTo.game(2), 'Game', { gameId: 2 }],
     [linkTo.gameNamed('game three'), 'Game', { gameId: 3 }],
     [linkTo.gameNamed('Ōkami HD'), 'Search', { q: 'Ōkami HD' }],
@@ -36,12 +37,9 @@ test.each(
   expect(open(link)).toEqual({ name, params });
 });
 
-test.each(['laurel://', 'laurel://signed-in?ticket=1', 'laurel://series?gameId=1'])(
-  '%s leaves the screen alone',
-  (link) => {
-    expect(open(link)).toBeUndefined();
-  },
-);
+test.each(['laurel://', 'laurel://series?gameId=1'])('%s leaves the screen alone', (link) => {
+  expect(open(link)).toBeUndefined();
+});
 
 test('no link throws, or hands a screen a game that is not a number', () => {
   const account = accountWith(3);

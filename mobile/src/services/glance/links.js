@@ -9,11 +9,15 @@ export const linkTo = {
   ranking: () => link('ranking'),
   results: () => link('results'),
   game: (gameId) => link(`game/${gameId}`),
+  topGame: () => link('game/top'),
   gameNamed: (name) => link('game', { name }),
   search: (q) => link('search', q && { q }),
   /** @param {import('./answers.js').Duel} duel */
   duel: ({ id, uid, aId, bId, newIds }) => link('duel', { id, uid, a: aId, b: bId, new: newIds }),
 };
+
+/** The end of a provider's sign-in arrives as a link too, and must not replace one that waits. */
+const SIGN_IN_RETURN = link('signed-in');
 
 export const pathOf = (url) => url.replace(/^\w+:\/*/, '/');
 
@@ -27,7 +31,7 @@ export function createLinks() {
 
   return {
     open(url) {
-      if (!url) return;
+      if (!url || url.startsWith(SIGN_IN_RETURN)) return;
       if (listeners.size === 0) held = url;
       listeners.forEach((listener) => listener(url));
     },

@@ -16,11 +16,11 @@ export function shortcutsFor(games, t) {
     menu: [
       { id: 'ranking', title: t('glance.menu.ranking'), link: linkTo.ranking() },
       { id: 'search', title: t('glance.menu.search'), link: linkTo.search() },
-      ...games.slice(0, 1).map(({ id, name }) => ({
+      ...games.slice(0, 1).map(({ name }) => ({
         id: 'game',
         title: name,
         subtitle: t('glance.menu.top'),
-        link: linkTo.game(id),
+        link: linkTo.topGame(),
       })),
     ],
     games: games.map(({ id, name }) => ({ id, name })),
