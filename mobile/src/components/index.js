@@ -8,6 +8,7 @@ export { SwipeToRemove } from './controls/SwipeToRemove.jsx';
 export { Switch } from './controls/Switch.jsx';
 export { Touchable } from './controls/Touchable.jsx';
 export { ConfirmDialog } from './dialogs/ConfirmDialog.jsx';
+export { ModalHost } from './dialogs/ModalHost.jsx';
 export { Sheet } from './dialogs/Sheet.jsx';
 export { EmptyState } from './feedback/EmptyState.jsx';
 export { Notice } from './feedback/Notice.jsx';

@@ -1,52 +1,12 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, useTheme } from '../../theme/index.js';
-import { Glass } from '../surfaces/Glass.jsx';
-import { Reveal } from '../surfaces/Reveal.jsx';
+import { use } from 'react';
+import { ModalHost, ModalHostContext } from './ModalHost.jsx';
+import { Pane } from './Pane.jsx';
 
-/**
- * A pane of glass over the dimmed screen. It is the system's modal rather than Paper's, which
- * neither holds the keyboard's focus nor closes on Escape.
- */
-export function Overlay({ visible, label, placement, maxWidth, onClose, children }) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const frame = {
-    justifyContent: placement,
-    paddingTop: insets.top + space.xl,
-    paddingBottom: insets.bottom + space.md,
-  };
+/** Shows a `Pane` in the `ModalHost` around it, or else in one of its own. */
+export function Overlay({ visible, ...paneProps }) {
+  const isHosted = use(ModalHostContext) !== null;
+  if (!visible) return null;
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.frame, frame]} onAccessibilityEscape={onClose}>
-        <Reveal rise={32} style={[styles.pane, { maxWidth }]}>
-          <Glass blurred style={styles.glass}>
-            {children}
-          </Glass>
-        </Reveal>
-        <Reveal style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </Reveal>
-      </View>
-    </Modal>
-  );
+  const pane = <Pane {...paneProps} />;
+  return isHosted ? pane : <ModalHost>{pane}</ModalHost>;
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', paddingHorizontal: space.md },
-  pane: { width: '100%', flexShrink: 1, zIndex: 1 },
-  glass: { flexShrink: 1, borderRadius: radius.sheet },
-});

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Cover, ListRow, RemoveGameDialog, Sheet } from '../../components/index.js';
+import { Cover, ListRow, ModalHost, RemoveGameDialog, Sheet } from '../../components/index.js';
 import { showToast } from '../../services/toast.js';
 import { record } from '../../store/account/record.js';
 import { selectIsWaiting } from '../../store/account/selectors.js';
@@ -28,7 +28,7 @@ export function RowActions({ row: { game, gameId, position }, onClose }) {
       showToast({ kind: 'success', message: t('ranking.actions.waiting', { name: game.name }) });
   }
 
-  return (
+  const actions = (
     <Sheet
       visible
       flush
@@ -62,13 +62,11 @@ export function RowActions({ row: { game, gameId, position }, onClose }) {
         chevron={false}
         onPress={() => setRemoving(true)}
       />
-      {/* Inside the sheet, since iOS presents a second modal only from the first. */}
-      <RemoveGameDialog
-        game={game}
-        visible={isRemoving}
-        onClose={() => setRemoving(false)}
-        onRemoved={onClose}
-      />
     </Sheet>
   );
+  const question = (
+    <RemoveGameDialog game={game} visible onClose={() => setRemoving(false)} onRemoved={onClose} />
+  );
+
+  return <ModalHost>{isRemoving ? question : actions}</ModalHost>;
 }
