@@ -39,7 +39,7 @@ export function GameRow({
 
   return (
     <View testID={testID} style={[styles.row, surface, style]}>
-      <Body {...rest} {...(onPress && { onPress })} style={styles.body}>
+      <Body accessible {...rest} {...(onPress && { onPress })} style={styles.body}>
         {position != null && (
           <Text
             preset={position > 99 ? 'label' : 'title'}

@@ -15,7 +15,6 @@ export function MovementPill({ movement, style }) {
   if (movement === 'new') return <Tag tone="fresh" label={t('common.new')} style={style} />;
   return (
     <Tag
-      accessible
       role="img"
       aria-label={describeMovement(t, movement)}
       tone={movement > 0 ? 'success' : 'danger'}

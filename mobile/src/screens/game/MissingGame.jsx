@@ -37,8 +37,8 @@ export function MissingGame({ failure, onRetry }) {
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.loading}>
       <Skeleton width={204} height={272} />
-      <Skeleton width={220} height={32} rounded />
-      <Skeleton width={260} height={18} rounded />
+      <Skeleton width={220} height={32} />
+      <Skeleton width={260} height={18} />
     </View>
   );
 }

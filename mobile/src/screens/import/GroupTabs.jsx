@@ -25,6 +25,7 @@ export function GroupTabs({ rows, selected, onSelect, style }) {
           style={styles.tab}
         >
           <StatTile
+            accessible={false}
             lit={group === selected}
             value={countOf(rows.filter((row) => row.group === group))}
             label={t(`transfer.groups.${group}.label`)}
