@@ -69,3 +69,16 @@ test('the poster says when a cover did not load, and can try again', async ({ pa
   await sheet.getByRole('button', { name: 'Try again' }).click();
   await expectPosterOf(page, firstIds(5));
 });
+
+test('offline, the poster is made from the covers already seen', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp([onboarding(firstIds(4))]);
+  const loaded = (images) => images.filter((image) => image.naturalWidth > 0).length;
+  await expect.poll(() => page.locator('[data-testid=cover] img').evaluateAll(loaded)).toBe(4);
+  await context.setOffline(true);
+  await openSheet(page);
+  await expectPosterOf(page, firstIds(4));
+});

@@ -31,24 +31,25 @@ async function expectWholeCovers(page, { judge, atLeast = 1 } = {}) {
   return covers;
 }
 
-/** Scrolls down until `wanted` shapes have been seen whole, and returns those that were. */
-async function shapesSeenWhole(page, wanted) {
+/** Scrolls until `wanted` shapes have been seen whole, and returns those that were. */
+async function shapesSeenWhole(page, wanted, from) {
   const seen = new Set();
   for (let step = 0; step < SCROLL_STEPS * SCROLL_ROUNDS && seen.size < wanted; step += 1) {
-    await scrollLists(page, step % SCROLL_STEPS);
+    await scrollLists(page, step % SCROLL_STEPS, from);
     for (const { shape } of await expectWholeCovers(page, { atLeast: 0 })) seen.add(shape);
   }
   return seen;
 }
 
-for (const [name, { events, path, reach, shapes = EVERY_SHAPE.size }] of Object.entries(SCREENS)) {
+for (const [name, screen] of Object.entries(SCREENS)) {
+  const { events, path, reach, from = 'top', shapes = EVERY_SHAPE.size } = screen;
   test(`covers are whole: ${name}`, async ({ page, openApp }) => {
     await (events ? openApp(events, path) : page.goto('/'));
     await reach?.(page);
     await page.locator('img[src*="/covers/"]:visible').first().waitFor();
     for (const size of WINDOWS) {
       await page.setViewportSize(size);
-      const seen = await test.step(`${size.width} px`, () => shapesSeenWhole(page, shapes));
+      const seen = await test.step(`${size.width} px`, () => shapesSeenWhole(page, shapes, from));
       expect(seen.size, `shapes seen at ${size.width} px`).toBeGreaterThanOrEqual(shapes);
     }
   });

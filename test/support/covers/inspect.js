@@ -84,13 +84,18 @@ export async function inspectCovers(page, judge = flawInArt) {
     .map((cover) => ({ ...cover, flaw: judge(picture, cover) }));
 }
 
-/** Scrolls whatever scrolls to `halves` half-heights down, and waits for it to be drawn. */
-export function scrollLists(page, halves) {
-  return page.evaluate(async (halves) => {
-    for (const element of document.querySelectorAll('div')) {
-      if (!/auto|scroll/.test(getComputedStyle(element).overflowY)) continue;
-      element.scrollTop = (halves * element.clientHeight) / 2;
-    }
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  }, halves);
+/** Scrolls each list `halves` half-heights from its top or bottom, and waits for it to draw. */
+export function scrollLists(page, halves, from) {
+  return page.evaluate(
+    async ([halves, from]) => {
+      for (const element of document.querySelectorAll('div')) {
+        if (!/auto|scroll/.test(getComputedStyle(element).overflowY)) continue;
+        const distance = (halves * element.clientHeight) / 2;
+        const end = element.scrollHeight - element.clientHeight;
+        element.scrollTop = from === 'top' ? distance : end - distance;
+      }
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    },
+    [halves, from],
+  );
 }

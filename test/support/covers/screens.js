@@ -9,18 +9,19 @@ const PICKED = [onboarding(FOUR)];
 const RANKED = rankedInOrder(firstIds(8));
 
 const press = (page, name) => page.getByRole('button', { name }).first().click();
+const showTop = (page) => page.getByRole('radio', { name: 'Top 100' }).click();
 
 async function startPlacement(page) {
   await press(page, 'Add to collection');
   await pairOnScreen(page);
 }
 
-async function reviewImport(page) {
+const reviewOf = (titles) => async (page) => {
   await press(page, 'Paste a list');
-  await page.getByRole('textbox').fill([11, 12, 13, 14].map(nameOf).join('\n'));
+  await page.getByRole('textbox').fill(titles.join('\n'));
   await press(page, 'Find these games');
   await page.getByRole('tab', { name: 'Matched' }).waitFor();
-}
+};
 
 /** Leaves the app for the home screen, once the app has given the widget its pairs. */
 async function openWidget(page) {
@@ -33,7 +34,7 @@ async function openWidget(page) {
 /**
  * Every screen that shows covers. A new one joins the whole-covers test by being listed here, with
  * its account's `events` (none when signed out), its `path`, the taps that `reach` it from there,
- * and how many `shapes` of art it must show, if fewer than all four.
+ * and how many `shapes` of art it must show, if fewer than all four. It is scrolled `from` the top.
  */
 export const SCREENS = {
   'Sign-in': { shapes: 1 },
@@ -56,7 +57,12 @@ export const SCREENS = {
   },
   'Top 100': {
     events: RANKED,
-    reach: (page) => page.getByRole('radio', { name: 'Top 100' }).click(),
+    reach: showTop,
+  },
+  'just outside the Top 100': {
+    events: [onboarding(firstIds(104))],
+    from: 'bottom',
+    reach: showTop,
   },
   'Not measured': { events: PICKED, path: '/not-measured' },
   ...Object.fromEntries(
@@ -86,7 +92,17 @@ export const SCREENS = {
     shapes: 1,
   },
   Import: { events: PICKED, path: '/import', shapes: 2 },
-  "an import's review": { events: PICKED, path: '/import', reach: reviewImport },
+  "an import's review": {
+    events: PICKED,
+    path: '/import',
+    reach: reviewOf([11, 12, 13, 14].map(nameOf)),
+  },
+  "an import's candidates": {
+    events: PICKED,
+    path: '/import',
+    shapes: 2,
+    reach: reviewOf(['Holow Knight', 'Dark Suols', 'Final Fantsy']),
+  },
   Export: { events: RANKED, path: '/export' },
   'the widget': { events: RANKED, shapes: 1, reach: openWidget },
   "the widget's results": {

@@ -23,7 +23,7 @@ export function greatTree(c) {
     }),
   );
   c.path(
-    `M${x - 70} 660Q${x - 20} 600 ${x - 21} 500h42Q${x + 20} 600 ${x + 70} 660Z`,
+    `M${x - 70} 660Q${x - 28} 600 ${x - 14} 450h28Q${x + 28} 600 ${x + 70} 660Z`,
     c.fade(500, 660, c.light, c.horizon),
   );
   tips.forEach(([tipX, tipY], n) => {

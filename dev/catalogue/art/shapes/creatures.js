@@ -15,7 +15,7 @@ export function birds(c, x, y, color, count = 6) {
 
 export function rider(c, { gear, color = c.ink, ...place }) {
   c.place(place, () => {
-    person(c, { x: -2, y: -60, scale: 0.92, pose: 'sit', gear, color });
+    person(c, { x: -4, y: -60, scale: 0.92, pose: 'ride', gear, color });
     c.path(
       'M-44-72Q-30-80-12-73Q6-72 18-79Q30-102 50-108L53-117 57-107Q64-100 75-82Q75-75 68-76L53-86Q46-74 43-58Q40-42 24-40Q0-36-20-44Q-34-36-46-44Q-55-60-44-72Z',
       color,

@@ -84,6 +84,18 @@ const POSES = {
       [18, -27, 24, 0],
     ],
   },
+  ride: {
+    neck: [-1, -52],
+    hip: [-1, -20],
+    arms: [
+      [-10, -33, 0, -24],
+      [13, -34, 28, -36],
+    ],
+    legs: [
+      [12, 2, 8, 28],
+      [14, 2, 10, 30],
+    ],
+  },
   sit: {
     neck: [5, -48],
     hip: [-3, -18],
@@ -98,8 +110,7 @@ const POSES = {
   },
 };
 
-const HEAD =
-  'M-3.5 2V-4L-8-5-6.5-8-10-11-7-12.5-8.5-17-4-16.5Q1-20 6-16.5L9-13 6.5-12.5 7.5-8 6.5-7.5Q6.5-3 3-3L3.5 2Z';
+const HEAD = 'M-3.5 2V-3L-8-4-6.5-7Q-8.5-17.5 0-18Q7-18 7-12L6.5-11 7.5-8 6.5-7.5Q6.5-3 3-3L3.5 2Z';
 
 /** Each is drawn from the neck. `worn` goes behind and `held` in front, both in the trim colour. */
 const GEAR = {

@@ -14,7 +14,7 @@ export function OpenPlaces({ count, style }) {
         {count > 0 ? t('top.open', { count }) : t('top.full')}
       </Text>
       <Button
-        kind={count > 0 ? 'gradient' : 'quiet'}
+        kind="quiet"
         icon="plus"
         label={t('common.addMore')}
         onPress={() => navigation.navigate('AddMore')}
