@@ -1,43 +1,26 @@
+import { solve } from './solve.js';
+
 /** How much of each player's ranking the crowd knows. */
 export const LIST_LENGTH = 50;
 /** Fewer players than this prove nothing, and could be told apart. */
 export const QUORUM = 5;
 
 const RIDGE = 30;
-const SOLVER_STEPS = 4;
 
 /** "Highly" is the top half of a list, and the podium of a short one. */
 export const highlyRanked = (list) => list.slice(0, Math.max(3, Math.ceil(list.length / 2)));
 
-function dot(a, b) {
-  let sum = 0;
-  for (let at = 0; at < a.length; at++) sum += a[at] * b[at];
-  return sum;
-}
-
-/** A few steps of preconditioned conjugate gradients towards `multiply(x) = target`. */
-function solve(multiply, diagonal, target) {
-  const solution = new Float64Array(target.length);
-  const residual = target.slice();
-  const scaled = new Float64Array(target.length);
-  const direction = new Float64Array(target.length);
-  let lastError = Infinity;
-  for (let step = 0; step < SOLVER_STEPS; step++) {
-    for (let at = 0; at < scaled.length; at++) scaled[at] = residual[at] / diagonal[at];
-    const error = dot(residual, scaled);
-    if (error < Number.EPSILON) break;
-    for (let at = 0; at < scaled.length; at++) {
-      direction[at] = scaled[at] + (error / lastError) * direction[at];
-    }
-    const change = multiply(direction);
-    const stride = error / dot(direction, change);
-    for (let at = 0; at < scaled.length; at++) {
-      solution[at] += stride * direction[at];
-      residual[at] -= stride * change[at];
-    }
-    lastError = error;
+/** The vector times the matrix of games listed together, without building that matrix. */
+function multiply(lists, vector) {
+  const product = new Float64Array(vector.length);
+  for (let slot = 0; slot < vector.length; slot++) product[slot] = vector[slot] * RIDGE;
+  for (const { list, say } of lists) {
+    let sum = 0;
+    for (let at = 0; at < list.length; at++) sum += vector[list[at]];
+    sum *= say;
+    if (sum !== 0) for (let at = 0; at < list.length; at++) product[list[at]] += sum;
   }
-  return solution;
+  return product;
 }
 
 /**
@@ -50,9 +33,14 @@ export function createCrowd(rankings, { items, slots }) {
   const listed = new Uint32Array(items.length);
   const diagonal = new Float64Array(items.length).fill(RIDGE);
   const fans = items.map(() => []);
-  const slotsOf = (ids) => ids.map((id) => slots.get(id)).filter((slot) => slot !== undefined);
 
-  for (const ranking of rankings) {
+  function slotsOf(ids) {
+    const found = [];
+    for (const id of ids) if (slots.has(id)) found.push(slots.get(id));
+    return found;
+  }
+
+  function add(ranking) {
     const list = slotsOf(ranking);
     // A long list says less about any one of its pairs.
     const say = 1 / Math.sqrt(ranking.length);
@@ -64,6 +52,8 @@ export function createCrowd(rankings, { items, slots }) {
     const favourites = slotsOf(highlyRanked(ranking));
     for (const slot of favourites) fans[slot].push(favourites);
   }
+
+  rankings.forEach(add);
 
   function countPartners(slot) {
     const counts = new Uint32Array(items.length);
@@ -83,17 +73,10 @@ export function createCrowd(rankings, { items, slots }) {
     return (counted[slot] ??= countPartners(slot));
   }
 
-  function multiply(vector) {
-    const product = vector.map((value) => value * RIDGE);
-    for (const { list, say } of lists) {
-      let sum = 0;
-      for (let at = 0; at < list.length; at++) sum += vector[list[at]];
-      if (sum !== 0) for (let at = 0; at < list.length; at++) product[list[at]] += sum * say;
-    }
-    return product;
-  }
-
   return {
+    /** Takes in one more player. Only before the crowd is first consulted. */
+    add,
+
     /** By slot, how many players have the game near the top of their ranking. */
     listed,
 
@@ -119,7 +102,8 @@ export function createCrowd(rankings, { items, slots }) {
       }
       const suggestions = new Map();
       if (!paired.includes(1)) return suggestions;
-      solve(multiply, diagonal, target).forEach((value, slot) => {
+      const solution = solve((vector) => multiply(lists, vector), diagonal, target);
+      solution.forEach((value, slot) => {
         if (paired[slot] && !target[slot])
           suggestions.set(slot, Math.max(0, -value * diagonal[slot]));
       });

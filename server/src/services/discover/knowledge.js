@@ -82,8 +82,9 @@ export function createKnowledge(db) {
     if (latest?.catalogue === catalogue && latest.tops === tops) return latest;
     const rankings = [...tops.values()].map(({ gameIds }) => gameIds);
     const shelf = await shelfFor(rankings);
-    await breathe();
-    latest = { catalogue, tops, shelf, crowd: createCrowd(rankings, shelf) };
+    const crowd = createCrowd([], shelf);
+    for await (const ranking of inPages(rankings, ACCOUNTS_PER_READ, breathe)) crowd.add(ranking);
+    latest = { catalogue, tops, shelf, crowd };
     return latest;
   }
 

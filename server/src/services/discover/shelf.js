@@ -45,7 +45,11 @@ function indexTrait(items, kind) {
     }
   });
   // Sharing a rare trait says more than sharing a common one.
-  const rarity = (trait) => Math.log((items.length + 1) / (holders.get(trait)?.length ?? 1));
+  const rarest = Math.log(items.length + 1);
+  const rarities = new Map(
+    [...holders].map(([trait, { length }]) => [trait, rarest - Math.log(length)]),
+  );
+  const rarity = (trait) => rarities.get(trait) ?? rarest;
   const lengthOf = (item) => Math.sqrt(item[kind].reduce((sum, id) => sum + rarity(id), 0)) || 1;
   return { holders, rarity, lengthOf, lengths: Float32Array.from(items, lengthOf) };
 }
