@@ -27,7 +27,7 @@ export async function up(db) {
                        from generate_series(1, length(word) + 1) at)';
 
     create table search_words (word text collate "C" primary key);
-    create index on search_words using gin (search_word_variants(word)) with (fastupdate = off);
+    create index on search_words using gin (search_word_variants(word));
   `);
 }
 

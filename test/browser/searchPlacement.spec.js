@@ -1,6 +1,7 @@
 import { expect } from '../support/browser.js';
 import { finishSeries, pick } from '../support/duels.js';
 import { idOf, nameOf } from '../support/games.js';
+import { WAYS_TO_LEAVE } from '../support/gestures.js';
 import { test } from '../support/search.js';
 
 const WAYS_IN = {
@@ -11,14 +12,8 @@ const WAYS_IN = {
   },
 };
 
-const WAYS_OUT = {
-  'the close button': (page) => page.getByRole('button', { name: 'Close', exact: true }).click(),
-  Back: (page) => page.goBack(),
-  reload: (page) => page.reload(),
-};
-
 for (const [wayIn, add] of Object.entries(WAYS_IN)) {
-  for (const [wayOut, leave] of Object.entries(WAYS_OUT)) {
+  for (const [wayOut, leave] of Object.entries(WAYS_TO_LEAVE)) {
     test(`acceptance check 5: a game added from ${wayIn} leaves no trace after ${wayOut}`, async ({
       page,
       stack,

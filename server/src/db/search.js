@@ -6,12 +6,13 @@ const NAME = 'game_id as "gameId", position, prominence, year, name, key, parts'
 // The subquery hides a condition from the planner, which would answer a long one by table scan.
 const meetsAll = (conditions) => conditions.map(() => 'terms @@ (select ?::tsquery)').join(' and ');
 
-/** Names that start with `key`: the exact ones first, the best known of them leading. */
+/** Names that are exactly `key`, the best known first, and a few that start with it. */
 export function namesStartingWith(key) {
   return {
-    sql: `select ${NAME} from search_names where key >= ? and key < ?
-          order by key, prominence desc limit 80`,
-    bindings: [key, `${key}\u{10ffff}`],
+    sql: `(select ${NAME} from search_names where key = ? order by prominence desc limit 100)
+          union all
+          (select ${NAME} from search_names where key > ? and key < ? order by key limit 20)`,
+    bindings: [key, key, `${key}\u{10ffff}`],
   };
 }
 
@@ -24,7 +25,7 @@ const namesMeeting = (table, { indexed, filters }) => `
   select ${NAME} from found where ${meetsAll(filters) || 'true'}`;
 
 /** The best-known names that meet every condition. */
-export function ratedNames(conditions, { limit = 150, leastProminence = -Infinity } = {}) {
+export function ratedNames(conditions, { limit = 120, leastProminence = -Infinity } = {}) {
   return {
     sql: `${namesMeeting('search_names_rated', conditions)} and prominence >= ?
           order by prominence desc limit ${limit}`,
@@ -35,7 +36,7 @@ export function ratedNames(conditions, { limit = 150, leastProminence = -Infinit
 /** Unrated matches can be too many to sort, so the first found are taken. */
 export function unratedNames(conditions) {
   return {
-    sql: `${namesMeeting('search_names_unrated', conditions)} limit 100`,
+    sql: `${namesMeeting('search_names_unrated', conditions)} limit 60`,
     bindings: [...conditions.indexed, ...conditions.filters],
   };
 }
@@ -44,6 +45,8 @@ export function unratedNames(conditions) {
 export async function replaceNames(trx, gameIds, names) {
   const replaced = await trx('search_names')
     .whereRaw('game_id = any(?)', [gameIds])
+    // With no statistics yet, only a range persuades the planner to use the index.
+    .whereBetween('game_id', [Math.min(...gameIds), Math.max(...gameIds)])
     .delete(['parts']);
   await trx.raw(
     `insert into search_names (game_id, position, rated, prominence, year, name, key, parts, terms)
@@ -52,9 +55,6 @@ export async function replaceNames(trx, gameIds, names) {
        prominence real, year smallint, name text, key text, parts text, terms text[])`,
     [JSON.stringify(names)],
   );
-  // New GIN entries wait in a list that every search would have to read from end to end.
-  await trx.raw(`select gin_clean_pending_list('search_names_rated_terms_idx'),
-                        gin_clean_pending_list('search_names_unrated_terms_idx')`);
   return replaced;
 }
 
@@ -66,6 +66,13 @@ export async function addWordUses(trx, changes) {
      on conflict (word) do update set uses = search_words.uses + excluded.uses`,
     [changes.map(([word]) => word), changes.map(([, change]) => change)],
   );
+}
+
+/** New GIN entries wait in a list that every search would have to read from end to end. */
+export async function settleIndexes(trx) {
+  await trx.raw(`select gin_clean_pending_list('search_names_rated_terms_idx'),
+                        gin_clean_pending_list('search_names_unrated_terms_idx'),
+                        gin_clean_pending_list('search_words_search_word_variants_idx')`);
 }
 
 /** @returns {Promise<Map<string, number>>} those of `words` that names hold, and how many do */

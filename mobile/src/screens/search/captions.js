@@ -1,3 +1,5 @@
+import { namePlatforms } from '../../components/index.js';
+
 const PLATFORMS_NAMED = 3;
 
 const looseName = ({ name }) => name.toLowerCase().replace(/[\s:.,'’!-]/g, '');
@@ -12,11 +14,11 @@ function sharedKeys(games, keyOf) {
  * commonest platforms and, if they still look alike, their genres.
  */
 export function withCaptions(games, { platforms, genreName }) {
-  function platformsOf({ platformIds }) {
-    const names = platforms.filter(({ id }) => platformIds.includes(id)).map((it) => it.shortName);
-    const more = names.length > PLATFORMS_NAMED ? ` +${names.length - PLATFORMS_NAMED}` : '';
-    return names.slice(0, PLATFORMS_NAMED).join(', ') + more;
-  }
+  const platformsOf = ({ platformIds }) =>
+    namePlatforms(
+      platforms.filter(({ id }) => platformIds.includes(id)),
+      PLATFORMS_NAMED,
+    );
   const release = (game) => [looseName(game), game.year, platformsOf(game)].join();
   const namesakes = sharedKeys(games, looseName);
   const twins = sharedKeys(games, release);

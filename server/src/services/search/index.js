@@ -1,4 +1,4 @@
-import { addWordUses, findVisibleGames, replaceNames } from '../../db/search.js';
+import { addWordUses, findVisibleGames, replaceNames, settleIndexes } from '../../db/search.js';
 import { findByTitles } from './exactTitles.js';
 import { changesInUse, nameRowsOf } from './indexing.js';
 import { findGameIds } from './passes.js';
@@ -14,6 +14,7 @@ export function createSearch({ db }) {
       const names = gameRows.filter((game) => !game.hidden).flatMap(nameRowsOf);
       const replaced = await replaceNames(trx, gameIds, names);
       await addWordUses(trx, changesInUse(names, replaced));
+      await settleIndexes(trx);
     },
 
     /** @returns {Promise<{games: object[], nextOffset: number | null}>} the likeliest game first */

@@ -9,12 +9,12 @@ import {
   wordsToLookUp,
 } from './shortlist.js';
 
-// About the most that a famous game can score through a typo.
-const BEST_CORRECTED_SCORE = 8;
+// More than any obscure game can score, even for its exact title.
+const CONVINCING_SCORE = 6.5;
 // About what an obscure game scores for its whole title with a typo.
 const PLAUSIBLE_SCORE = -1;
 // A guess further than this below the best result is only clutter.
-const NEAR_SCORE = 3;
+const NEAR_SCORE = 2;
 // A query that matches something is doubted only between these lengths. A typo could turn a shorter
 // one into anything, and seldom turns a longer one into another title.
 const DOUBTED_LENGTHS = { from: 4, to: 16 };
@@ -44,7 +44,7 @@ export async function findGameIds(db, text) {
   const { length } = query.key;
   const isDoubted = length >= DOUBTED_LENGTHS.from && length <= DOUBTED_LENGTHS.to;
   const mayBeMistaken = query.words.length > 0 && (scored.length === 0 || isDoubted);
-  if (mayBeMistaken && bestScore() < BEST_CORRECTED_SCORE) {
+  if (mayBeMistaken && bestScore() < CONVINCING_SCORE) {
     const similarWords = await findSimilarWords(db, correctableWords(query, knownWords));
     await guess(shortlistCorrected(query, knownWords, similarWords, bestScore() - NEAR_SCORE));
   }
