@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/index.js';
 import { Launch } from './screens/launch/index.jsx';
 import { ServicesProvider } from './services/context.js';
+import { createSessionKeeper } from './store/session/keeper.js';
 import { SessionProvider } from './store/session/SessionProvider.jsx';
 import { fontAssets, ThemeProvider } from './theme/index.js';
 
@@ -24,13 +25,13 @@ function Screens() {
   );
 }
 
-function App({ services }) {
+function App({ services, keeper }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesProvider value={services}>
-            <SessionProvider>
+            <SessionProvider keeper={keeper}>
               <Screens />
             </SessionProvider>
           </ServicesProvider>
@@ -54,5 +55,6 @@ export function startApp(services) {
     reachabilityUrl: `${services.apiUrl}/health`,
     reachabilityTest: async (response) => response.ok,
   });
-  registerRootComponent(() => <App services={services} />);
+  const keeper = createSessionKeeper(services);
+  registerRootComponent(() => <App services={services} keeper={keeper} />);
 }

@@ -1,21 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { useServices } from '../../services/context.js';
-import { createLifecycle } from './lifecycle.js';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 
 const SessionContext = createContext(null);
 
-export function SessionProvider({ children }) {
-  const services = useServices();
-  const [state, setState] = useState({ status: 'opening' });
-  const lifecycle = useMemo(() => createLifecycle(services, setState), [services]);
-  useEffect(() => {
-    lifecycle.open();
-    return NetInfo.addEventListener(
-      ({ isConnected }) => isConnected && lifecycle.sendRevocations(),
-    );
-  }, [lifecycle]);
-  const value = useMemo(() => ({ ...state, ...lifecycle }), [state, lifecycle]);
+/** @param {{keeper: ReturnType<import('./keeper.js').createSessionKeeper>}} props */
+export function SessionProvider({ keeper, children }) {
+  const value = useSyncExternalStore(keeper.subscribe, keeper.read);
   return <SessionContext value={value}>{children}</SessionContext>;
 }
 
