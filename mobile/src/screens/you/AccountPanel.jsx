@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow, Panel } from '../../components/index.js';
+import { ListRow, ModalHost, Panel } from '../../components/index.js';
 import { AccountDialog } from './AccountDialog.jsx';
 import { ProviderSheet } from './ProviderSheet.jsx';
 import { useAccountFlow } from './useAccountFlow.js';
@@ -30,7 +30,11 @@ export function AccountPanel({ style }) {
         label={t('you.delete.action')}
         onPress={flow.askToDelete}
       />
-      {flow.step && <Question flow={flow} />}
+      {flow.step && (
+        <ModalHost>
+          <Question flow={flow} />
+        </ModalHost>
+      )}
     </Panel>
   );
 }
