@@ -19,9 +19,19 @@ export function ImportScreen({ navigation }) {
   const [leaving, setLeaving] = useState(null);
 
   const hasWork = Boolean(flow.isEdited || (pasted.trim() && flow.stage !== 'done'));
-  usePreventRemove(hasWork, ({ data }) =>
-    setLeaving({ leave: () => navigation.dispatch(data.action) }),
-  );
+  const stepBack = {
+    start: isPasting ? () => showPasting(false) : undefined,
+    matching: flow.restart,
+    review: flow.isEdited ? () => setLeaving({ leave: flow.restart }) : flow.restart,
+  }[flow.stage];
+
+  // Android's Back does what the arrow on screen does. Any other way out leaves the whole import.
+  usePreventRemove(hasWork || Boolean(stepBack), ({ data: { action } }) => {
+    const leave = () => navigation.dispatch(action);
+    if (stepBack && action.type === 'GO_BACK') stepBack();
+    else if (hasWork) setLeaving({ leave });
+    else leave();
+  });
 
   function showPasting(pasting) {
     flow.restart();
@@ -49,11 +59,11 @@ export function ImportScreen({ navigation }) {
           problem={flow.failure && <Problem failure={flow.failure} />}
           onChange={setPasted}
           onSubmit={() => flow.match(pasted)}
-          onBack={() => showPasting(false)}
+          onBack={stepBack}
         />
       )}
       {flow.stage === 'matching' && (
-        <Matching rows={flow.rows} total={flow.total} onCancel={flow.restart} />
+        <Matching rows={flow.rows} total={flow.total} onCancel={stepBack} />
       )}
       {flow.stage === 'review' && (
         <Review
@@ -61,7 +71,7 @@ export function ImportScreen({ navigation }) {
           leftOut={flow.leftOut}
           onChangeRows={flow.changeRows}
           onConfirm={flow.confirm}
-          onBack={flow.isEdited ? () => setLeaving({ leave: flow.restart }) : flow.restart}
+          onBack={stepBack}
         />
       )}
       {flow.stage === 'done' && <Imported plan={flow.plan} navigation={navigation} />}
