@@ -35,7 +35,7 @@ export function LoadingScreen() {
         </EmptyState>
       ) : (
         <EmptyState title={t('app.loading')}>
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
         </EmptyState>
       )}
     </Screen>
