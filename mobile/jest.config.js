@@ -11,13 +11,42 @@ const SHIPPED_UNCOMPILED = [
   'immer',
   'is-network-error',
   'p-retry',
+  'p-timeout',
   'react-redux',
+  'standard-navigation',
 ];
 
-export default {
-  preset: 'jest-expo',
+const shared = {
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
-  testTimeout: 60_000,
+};
+
+const units = {
+  ...shared,
+  displayName: 'units',
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}', '!<rootDir>/test/app/**'],
+};
+
+/** The release's entry, rendered as one platform would, against the real server. */
+const wholeApp = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  // These presets look for a Babel config file, which Metro does without.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  testMatch: ['<rootDir>/test/app/*.test.js', `<rootDir>/test/app/${platform}/*.test.js`],
+  globalSetup: '<rootDir>/test/app/support/startServer.mjs',
+  globalTeardown: '<rootDir>/test/app/support/stopServer.mjs',
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/nativeModules.js'],
+});
+
+export default {
+  projects: [units, wholeApp('ios'), wholeApp('android')],
+  testTimeout: 180_000,
 };

@@ -1,5 +1,6 @@
 /** The parts of expo-file-system and expo-image that the widgets use, on a disk in memory. */
 import { basename, dirname } from 'node:path/posix';
+import { APP_GROUP } from '../../native/identifiers.js';
 
 export const disk = new Map();
 
@@ -21,6 +22,10 @@ export class File extends Entry {
     if (!this.exists) throw new Error(`No file at ${this.uri}`);
     return disk.get(this.uri);
   }
+  async arrayBuffer() {
+    return Uint8Array.from(Buffer.from(this.textSync())).buffer;
+  }
+  create() {}
   write(text) {
     disk.set(this.uri, text);
   }
@@ -39,7 +44,12 @@ export class Directory extends Entry {
   }
 }
 
-export const Paths = { basename, document: 'file:///documents', appleSharedContainers: {} };
+export const Paths = {
+  basename,
+  cache: 'file:///cache',
+  document: 'file:///documents',
+  appleSharedContainers: { [APP_GROUP]: 'file:///group' },
+};
 
 const cached = (url) => new File('file:///cache', basename(url));
 
