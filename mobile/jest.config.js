@@ -25,7 +25,8 @@ const units = {
   ...shared,
   displayName: 'units',
   preset: 'jest-expo',
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}', '!<rootDir>/test/app/**'],
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testPathIgnorePatterns: ['<rootDir>/test/app/'],
 };
 
 /** The release's entry, rendered as one platform would, against the real server. */

@@ -141,7 +141,8 @@ test('the settings take effect at once', async () => {
 test('an answer on the Monday notification is replayed on returning', async () => {
   await startWithGames(6);
   await tap('You', 'tab');
-  fireEvent(await screen.findByRole('switch', { name: 'Weekly duel' }), 'valueChange', true);
+  // Testing Library's role query does not match Android's switch component.
+  fireEvent(await screen.findByLabelText('Weekly duel'), 'valueChange', true);
   await waitFor(() => expect(system.scheduled.size).toBeGreaterThan(0));
 
   moveTo('background');
