@@ -1,22 +1,17 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useListPadding } from '../../components/index.js';
 import { space } from '../../theme/index.js';
 import { ListHeader } from './ListHeader.jsx';
 import { RankingRow } from './RankingRow.jsx';
 import { SettlingLine } from './SettlingLine.jsx';
 import { glideFrom, useGlides } from './useGlides.js';
+import { useRankingScroll } from './useRankingScroll.js';
 
 const HEADER = <ListHeader offersMore />;
 const SETTLING_LINE = { gameId: 'settling' };
-/** Anchoring would scroll a re-ordered list to follow whichever row was on top. */
-const UNANCHORED = { disabled: true };
-
-/** A couple of rows beyond the screen's edge: more only makes the list slower to open. */
-const DRAW_DISTANCE = 160;
 
 const keyOf = ({ gameId }) => String(gameId);
 
@@ -33,15 +28,11 @@ function withSettlingLine(rows) {
 /** The whole ranking, one game a row. */
 export const RankingList = memo(function RankingList({ rows, filterValue, onLongPress }) {
   const { navigate } = useNavigation();
-  const list = useRef(null);
+  const scroll = useRankingScroll(filterValue);
   const items = useMemo(() => withSettlingLine(rows), [rows]);
   const shifts = useGlides(rows, filterValue);
   const open = useCallback(({ gameId }) => navigate('Game', { gameId }), [navigate]);
   const leadsList = rows[0].position === 1 && items[0] === SETTLING_LINE;
-  useScrollToTop(list);
-  useLayoutEffect(() => {
-    list.current.scrollToTop({ animated: false });
-  }, [filterValue]);
 
   function renderItem({ item }) {
     if (item === SETTLING_LINE) return <SettlingLine leadsList={leadsList} style={styles.item} />;
@@ -55,16 +46,13 @@ export const RankingList = memo(function RankingList({ rows, filterValue, onLong
 
   return (
     <FlashList
-      ref={list}
+      {...scroll}
       testID="ranking-list"
       data={items}
-      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={HEADER}
-      maintainVisibleContentPosition={UNANCHORED}
-      contentContainerStyle={useListPadding()}
     />
   );
 });

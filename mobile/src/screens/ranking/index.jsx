@@ -38,7 +38,7 @@ export function RankingScreen() {
       return <RankingList filterValue={filter.value} rows={rows} onLongPress={setHeldRow} />;
     return (
       <TopView
-        key={filter.value}
+        filterValue={filter.value}
         rows={rows}
         total={allRows.length}
         header={TOP_HEADER}

@@ -1,12 +1,12 @@
 import { TOP_PLACES } from '@laurel/rules';
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Notice, useColumnWidth, useListPadding } from '../../../components/index.js';
+import { Notice, useColumnWidth } from '../../../components/index.js';
 import { space } from '../../../theme/index.js';
 import { SettlingLine } from '../SettlingLine.jsx';
+import { useRankingScroll } from '../useRankingScroll.js';
 import { JustOutside } from './JustOutside.jsx';
 import { OpenPlaces } from './OpenPlaces.jsx';
 import { arrangeTop, SETTLING_LINE } from './places.js';
@@ -19,13 +19,10 @@ const GAP = space.md;
 const TILE_MIN_WIDTH = 73;
 const MAX_COLUMNS = 5;
 const MAX_TEXT_SCALE = 1.5;
-const NO_ANCHORING = { disabled: true };
 
 // These are items, not the list's header and footer, so that it draws only what is near the view.
 const PODIUM = 'podium';
 const ENDING = 'ending';
-
-const DRAW_DISTANCE = 250;
 
 const typeOf = (item) => (Array.isArray(item) ? 'line' : item);
 
@@ -35,9 +32,9 @@ const typeOf = (item) => (Array.isArray(item) ? 'line' : item);
  * @param {object[]} props.rows Standings with their true positions, after the platform filter.
  * @param {number} props.total The length of the whole ranking.
  */
-export const TopView = memo(function TopView({ rows, total, header, onLongPress }) {
+export const TopView = memo(function TopView({ rows, total, filterValue, header, onLongPress }) {
   const { t } = useTranslation();
-  const padding = useListPadding();
+  const scroll = useRankingScroll(filterValue);
   const width = useColumnWidth();
   const { fontScale } = useWindowDimensions();
   const textScale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
@@ -50,10 +47,6 @@ export const TopView = memo(function TopView({ rows, total, header, onLongPress 
     [rows, total, columns],
   );
   const items = useMemo(() => [PODIUM, ...wall, ENDING], [wall]);
-  // The first frame holds only what shows.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
-  const list = useRef(null);
-  useScrollToTop(list);
 
   function renderItem({ item }) {
     if (item === PODIUM) {
@@ -91,14 +84,11 @@ export const TopView = memo(function TopView({ rows, total, header, onLongPress 
 
   return (
     <FlashList
-      ref={list}
+      {...scroll}
       testID="top-view"
       data={items}
       getItemType={typeOf}
       renderItem={renderItem}
-      drawDistance={drawDistance}
-      contentContainerStyle={padding}
-      maintainVisibleContentPosition={NO_ANCHORING}
       ListHeaderComponent={header}
     />
   );
