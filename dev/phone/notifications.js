@@ -3,23 +3,25 @@ import { timetableOf } from '@laurel/mobile/src/services/glance/weekly.js';
 import { storage } from './storage.js';
 import { onTold, tellApp } from './system.js';
 
-const KEY = 'notifications';
-const UNTOUCHED = { permission: 'undetermined', scheduled: [], onShow: null };
-
-const read = () => storage.get(KEY) ?? UNTOUCHED;
-const update = (changes) => storage.set(KEY, { ...read(), ...changes });
+// One storage key per field, because the app's tab and /phone can write concurrently.
+const readState = () => ({
+  permission: storage.get('permission') ?? 'undetermined',
+  scheduled: storage.get('scheduled') ?? [],
+  onShow: storage.get('onShow'),
+});
+const updateState = (changes) => Object.entries(changes).forEach((entry) => storage.set(...entry));
 
 /**
  * The local NotificationService. What it schedules is shown by the /phone page.
  * @type {import('@laurel/mobile/src/services/glance/interfaces.js').NotificationService}
  */
 export const localNotifications = {
-  scheduleWeekly: async (plan) => update({ scheduled: timetableOf(plan, new Date()) }),
-  cancel: async () => update({ scheduled: [], onShow: null }),
-  permissionStatus: async () => read().permission,
+  scheduleWeekly: async (plan) => updateState({ scheduled: timetableOf(plan, new Date()) }),
+  cancel: async () => updateState({ scheduled: [], onShow: null }),
+  permissionStatus: async () => readState().permission,
   async requestPermission() {
-    if (read().permission === 'undetermined') update({ permission: 'granted' });
-    return read().permission;
+    if (readState().permission === 'undetermined') updateState({ permission: 'granted' });
+    return readState().permission;
   },
   async openSettings() {
     window.open('/phone', 'phone');
@@ -29,23 +31,26 @@ export const localNotifications = {
 
 /** The system's side of it: delivering, and what a player can do with a notification. */
 export const notificationCentre = {
-  read,
-  setPermission: (permission) => update({ permission }),
-  dismiss: () => update({ onShow: null }),
+  readState,
+  setPermission: (permission) => updateState({ permission }),
+  dismiss: () => updateState({ onShow: null }),
 
   /** Lets the next notice fall due. Without permission its week passes in silence. */
   deliverNext() {
-    const { permission, scheduled } = read();
-    update({
-      scheduled: scheduled.slice(1),
-      onShow: permission === 'granted' ? scheduled[0] : null,
+    const {
+      permission,
+      scheduled: [next = null, ...later],
+    } = readState();
+    updateState({
+      scheduled: later,
+      onShow: permission === 'granted' ? next : null,
     });
   },
 
   press(choice, inbox) {
-    const answer = { ...read().onShow.duel, choice, at: Date.now() };
+    const answer = { ...readState().onShow.duel, choice, at: Date.now() };
     inbox.add(answer);
-    update({ onShow: null });
+    updateState({ onShow: null });
     tellApp('action', gameIdsOf(answer));
   },
 };

@@ -3,19 +3,22 @@
 import { pathOf } from '@laurel/mobile/src/services/glance/links.js';
 
 const RUNNING = 'laurel-is-running';
+const MESSAGE_KEY_PREFIX = 'phone-message:';
 let appTab = null;
 
+/** Uses storage events: a BroadcastChannel message can arrive before an earlier localStorage write. */
 export function tellApp(subject, message) {
-  const channel = new BroadcastChannel(subject);
-  channel.postMessage(message);
-  channel.close();
+  localStorage.setItem(MESSAGE_KEY_PREFIX + subject, JSON.stringify(message));
+  localStorage.removeItem(MESSAGE_KEY_PREFIX + subject);
 }
 
 /** Returns the way to stop listening. */
 export function onTold(subject, listener) {
-  const channel = new BroadcastChannel(subject);
-  channel.onmessage = ({ data }) => listener(data);
-  return () => channel.close();
+  function handleStorageEvent({ key, newValue }) {
+    if (key === MESSAGE_KEY_PREFIX + subject && newValue) listener(JSON.parse(newValue));
+  }
+  window.addEventListener('storage', handleStorageEvent);
+  return () => window.removeEventListener('storage', handleStorageEvent);
 }
 
 /** Opens a deep link: a warm start if the app has a tab, and a cold one in a new tab if not. */

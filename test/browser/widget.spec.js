@@ -207,3 +207,14 @@ test('a pair answered in the app is off the widget as soon as the player leaves'
   await page.close();
   await expect(poolGame).toBeVisible();
 });
+
+test('the results play in an app that is already open', async ({ page, context, openApp }) => {
+  await openApp(rankedInOrder(firstIds(8)));
+  const phone = await openPhone(context);
+  await tapCovers(phone, 5);
+  await phone.widget.getByText('See results').click();
+
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await expect(page.getByTestId('result-summary')).toHaveCount(5);
+  await expect(phone.widget.getByText('1 of 5')).toBeVisible();
+});

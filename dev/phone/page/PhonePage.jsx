@@ -33,7 +33,7 @@ const STARTS = {
 const readPhone = () => ({
   face: widgetQueue.read() ?? signedOutFace(signedOutLook()),
   shortcuts: storage.get(SHORTCUTS_KEY) ?? shortcutsFor([], signedOutLook().t),
-  ...notificationCentre.read(),
+  ...notificationCentre.readState(),
 });
 
 export function PhonePage({ apiUrl }) {
