@@ -29,6 +29,17 @@ async function administer(work) {
   }
 }
 
+// Not `with (force)`, which only a superuser may use while autovacuum is running in that database.
+function dropDatabase(name) {
+  return administer(async (client) => {
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [name],
+    );
+    await client.query(`drop database ${pg.escapeIdentifier(name)}`);
+  });
+}
+
 /**
  * Creates the database `<name in DATABASE_URL, or laurel>_<suffix>` unless it is there already.
  * @returns {Promise<{url: string, drop: () => Promise<void>}>}
@@ -41,8 +52,7 @@ export function ensureDatabase(suffix) {
     if (rowCount === 0) {
       await client.query(`create database ${quoted} encoding 'UTF8' template template0`);
     }
-    const drop = () => administer((admin) => admin.query(`drop database ${quoted} with (force)`));
-    return { url: urlOf(name), drop };
+    return { url: urlOf(name), drop: () => dropDatabase(name) };
   });
 }
 

@@ -1,7 +1,6 @@
 import cors from '@fastify/cors';
 import { createServer } from '@laurel/server/src/server.js';
 import { createServices } from '@laurel/server/src/services/index.js';
-import { createProviders } from '@laurel/server/src/services/sign-in/index.js';
 import { readSettings } from '@laurel/server/src/settings.js';
 import getPort from 'get-port';
 import { startCatalogueStandIn } from './catalogue/index.js';
@@ -10,19 +9,16 @@ import { withDiscoverSwitch } from './discover/index.js';
 import { discoverSwitchRoutes } from './discover/routes.js';
 import { startSignInStandIn } from './sign-in/index.js';
 
-/**
- * Runs the real server on the stand-ins. Development, tests and benchmarks all start here.
- * @param {object} [options]
- * @param {string} [options.databaseUrl] Without it, a scratch database that `close` drops.
- * @param {number} [options.port]
- * @param {string} [options.webUrl] Where the app runs, so that sign-in may return there.
- * @param {object | false} [options.catalogue] The stand-in's options, or false for IGDB itself.
- * @param {object} [options.settings] Laid over the server's settings.
- */
-export async function startStack({ databaseUrl, port, webUrl, catalogue, settings: given } = {}) {
+async function startComponents(
+  { databaseUrl, port, webUrl, catalogue, settings: given },
+  addCleanup,
+) {
   const scratch = databaseUrl ? null : await createScratchDatabase();
+  addCleanup(() => scratch?.drop());
   const catalogueStandIn = catalogue === false ? null : await startCatalogueStandIn(catalogue);
+  addCleanup(() => catalogueStandIn?.close());
   const signIn = await startSignInStandIn();
+  addCleanup(signIn.close);
   port ??= await getPort();
   const url = `http://localhost:${port}`;
 
@@ -42,29 +38,38 @@ export async function startStack({ databaseUrl, port, webUrl, catalogue, setting
 
   let discover;
   const server = await createServer(settings, (context) => {
-    const services = createServices(context);
+    const services = createServices({ ...context, endpoints: signIn.endpoints });
     discover = withDiscoverSwitch(services.recommender, context);
-    return {
-      ...services,
-      recommender: discover.recommender,
-      providers: createProviders({ settings, endpoints: signIn.endpoints }),
-    };
+    return { ...services, recommender: discover.recommender };
   });
+  addCleanup(server.close);
   // Only a browser asks for this, so the release has none.
   await server.app.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 7200 });
   await server.app.register(discoverSwitchRoutes, discover);
   await server.listen();
 
-  return {
-    ...server,
-    url,
-    settings,
-    catalogueStandIn,
-    signIn,
-    discover,
-    async close() {
-      await server.close();
-      await Promise.all([catalogueStandIn?.close(), signIn.close(), scratch?.drop()]);
-    },
-  };
+  return { ...server, url, settings, catalogueStandIn, signIn, discover };
+}
+
+/**
+ * Runs the real server on the stand-ins. Development, tests and benchmarks all start here.
+ * @param {object} [options]
+ * @param {string} [options.databaseUrl] Without it, a scratch database that `close` drops.
+ * @param {number} [options.port]
+ * @param {string} [options.webUrl] Where the app runs, so that sign-in may return there.
+ * @param {object | false} [options.catalogue] The stand-in's options, or false for IGDB itself.
+ * @param {object} [options.settings] Laid over the server's settings.
+ */
+export async function startStack(options = {}) {
+  const cleanups = [];
+  async function close() {
+    for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  }
+
+  try {
+    return { ...(await startComponents(options, (cleanup) => cleanups.push(cleanup))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

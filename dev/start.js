@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { env } from 'node:process';
 import { CredentialsRefused } from '@laurel/server/src/services/catalogue/igdb.js';
 import { SettingsError } from '@laurel/server/src/settings.js';
 import closeWithGrace from 'close-with-grace';
@@ -7,10 +8,13 @@ import { ensureDatabase } from './database.js';
 import { startBundler } from './expo.js';
 import { startStack } from './stack.js';
 
-const { CATALOGUE_DIR, IGDB_CLIENT_ID = '', IGDB_CLIENT_SECRET = '', INIT_CWD = '' } = process.env;
+const { CATALOGUE_DIR, IGDB_CLIENT_ID = '', IGDB_CLIENT_SECRET = '', INIT_CWD = '' } = env;
 
 async function freePort(setting, fallback) {
-  const port = Number(process.env[setting] || fallback);
+  const port = Number(env[setting] || fallback);
+  if (!Number.isInteger(port) || port < 1 || port > 65535) {
+    throw new SettingsError(`${setting} must be a port number, such as ${fallback}.`);
+  }
   if ((await getPort({ port })) === port) return port;
   throw new SettingsError(`Port ${port} is in use. Set ${setting} to a free one.`);
 }
@@ -23,13 +27,15 @@ function chooseCatalogue() {
 }
 
 const running = [];
+let isStopping = false;
 const stopAll = () => Promise.all(running.splice(0).map((part) => part.close()));
 closeWithGrace({ delay: 10_000, logger: false }, async ({ err }) => {
+  isStopping = true;
   if (err) console.error(err);
   await stopAll();
 });
 
-try {
+async function startDevEnvironment() {
   const port = await freePort('PORT', 3000);
   const webPort = await freePort('WEB_PORT', 8081);
   const { database, catalogue } = chooseCatalogue();
@@ -55,9 +61,13 @@ try {
 
   console.log(`\nLaurel is ready: ${bundler.url}`);
   console.log(`Widget, notification and shortcuts: ${bundler.url}/phone`);
-} catch (error) {
+}
+
+startDevEnvironment().catch(async (error) => {
+  // SIGINT during startup also rejects this promise.
+  if (isStopping) return;
   const isPlain = error instanceof SettingsError || error instanceof CredentialsRefused;
   console.error(isPlain ? error.message : error);
   await stopAll();
   process.exit(1);
-}
+});

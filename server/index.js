@@ -11,7 +11,9 @@ try {
   });
   await server.listen();
 } catch (error) {
-  if (!(error instanceof SettingsError) && error.syscall !== 'listen') throw error;
-  console.error(`Laurel cannot start. ${error.message}`);
+  const cannotListen = ['listen', 'getaddrinfo'].includes(error.syscall);
+  if (!(error instanceof SettingsError) && !cannotListen) throw error;
+  const advice = cannotListen ? '. Check HOST and PORT.' : '';
+  console.error(`Laurel cannot start. ${error.message}${advice}`);
   process.exit(1);
 }

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
+import { SettingsError } from '@laurel/server/src/settings.js';
 
 const FILES = ['games.jsonl.gz', 'top.jsonl.gz', 'reference.json', 'covers/index.json'];
 
@@ -14,7 +15,9 @@ export const linesOf = (file) =>
 export async function readDirectory(directory) {
   const paths = FILES.map((file) => resolve(directory, file));
   const missing = paths.find((path) => !existsSync(path));
-  if (missing) throw new Error(`CATALOGUE_DIR is not a catalogue folder: ${missing} is missing.`);
+  if (missing) {
+    throw new SettingsError(`CATALOGUE_DIR is not a catalogue directory: ${missing} is missing.`);
+  }
   const [gamesFile, detailsFile, referenceFile, coversFile] = paths;
 
   const coverFiles = (await readJson(coversFile))

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Busy } from '@laurel/server/src/services/discover/shedding.js';
+import { BusyError } from '@laurel/server/src/services/requestLimiter.js';
 
 export const MODES = ['real', 'canned', '429', '503', 'stall'];
 
@@ -26,7 +26,9 @@ export function withDiscoverSwitch(real, { db }) {
 
   async function recommend(player) {
     if (mode === 'canned') return cannedCards(db, player);
-    if (mode === '429' || mode === '503') throw new Busy(Number(mode), retryAfter);
+    if (mode === '429' || mode === '503') {
+      throw new BusyError('discover', Number(mode), retryAfter);
+    }
     const delay =
       mode === 'stall' && sleep(STALL_MS, null, { signal: stall.signal }).catch(() => {});
     const [picks] = await Promise.all([real.recommend(player), delay]);

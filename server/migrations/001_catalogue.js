@@ -21,7 +21,6 @@ export async function up(db) {
     namedList('series');
     namedList('franchises');
     namedList('studios');
-    list('similar_ids', 'integer[]');
     list('alternative_names', 'text[]');
     // A game may sit in somebody's ranking, so it is hidden rather than deleted.
     table.boolean('hidden').notNullable().defaultTo(false);

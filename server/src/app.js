@@ -8,6 +8,7 @@ import { errors, replyWithProblem } from './plugins/errors.js';
 import { openApi } from './plugins/openApi.js';
 import { rateLimits } from './plugins/rateLimits.js';
 import { session } from './plugins/session.js';
+import { validation } from './plugins/validation.js';
 
 const ROUTES = fileURLToPath(new URL('routes', import.meta.url));
 
@@ -18,10 +19,10 @@ export async function buildApp({ log, ...services }) {
     trustProxy: services.settings.TRUSTED_PROXIES,
     requestTimeout: 60_000,
     frameworkErrors: replyWithProblem,
-    ajv: { customOptions: { discriminator: true } },
   });
 
   await app.register(errors);
+  await app.register(validation);
   await app.register(draining);
   await app.register(helmet);
   await app.register(compress, {

@@ -3,14 +3,31 @@ import { connect, migrate } from './db/connection.js';
 import { createLog } from './log.js';
 import { SettingsError } from './settings.js';
 
-async function requireDatabase(db) {
-  try {
-    await db.raw('select 1');
-  } catch (error) {
-    await db.destroy();
+async function prepareDatabase(db) {
+  const { rows } = await db.raw('show server_encoding').catch(({ message, code }) => {
+    throw new SettingsError(`PostgreSQL did not answer (${message || code}). Check DATABASE_URL.`);
+  });
+  const [{ server_encoding: encoding }] = rows;
+  if (encoding !== 'UTF8') {
+    throw new SettingsError(`The database in DATABASE_URL must be in UTF8, not ${encoding}.`);
+  }
+  await migrate(db).catch(({ message }) => {
     throw new SettingsError(
-      `PostgreSQL did not answer (${error.message || error.code}). Check DATABASE_URL.`,
+      `The database could not be migrated, and is unchanged. It must belong to the user in ` +
+        `DATABASE_URL, and not to a later version of Laurel.\n${message}`,
     );
+  });
+}
+
+async function buildAppAndServices(context, createServices) {
+  try {
+    const services = await createServices(context);
+    const app = await buildApp({ ...context, ...services });
+    await prepareDatabase(context.db);
+    return { app, services };
+  } catch (error) {
+    await context.db.destroy();
+    throw error;
   }
 }
 
@@ -23,11 +40,7 @@ async function requireDatabase(db) {
 export async function createServer(settings, createServices) {
   const log = createLog(settings);
   const db = connect(settings, log);
-  await requireDatabase(db);
-  await migrate(db);
-
-  const services = await createServices({ db, settings, log });
-  const app = await buildApp({ db, settings, log, ...services });
+  const { app, services } = await buildAppAndServices({ db, settings, log }, createServices);
   const tellServices = (step) => Object.values(services).map((service) => service[step]?.());
 
   return {

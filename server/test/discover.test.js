@@ -3,7 +3,11 @@ import { test } from 'node:test';
 import { toGameRow } from '../src/services/catalogue/gameRow.js';
 import { chooseCards } from '../src/services/discover/choose.js';
 import { createCrowd } from '../src/services/discover/crowd.js';
-import { AT_ONCE, createLine, PER_ACCOUNT } from '../src/services/discover/shedding.js';
+import {
+  CONCURRENCY,
+  createDiscoverLimiter,
+  MAX_PER_ACCOUNT,
+} from '../src/services/discover/shedding.js';
 import { createShelf, toItem } from '../src/services/discover/shelf.js';
 
 let lastId = 0;
@@ -130,10 +134,12 @@ test('one account cannot fill the line, and under pressure nobody waits in it', 
   let isUnderPressure = false;
   let finish;
   const work = new Promise((resolve) => (finish = resolve));
-  const inTurn = createLine(() => isUnderPressure);
-  const ask = (uid) => inTurn(uid, () => work);
+  const runLimited = createDiscoverLimiter(() => isUnderPressure);
+  const ask = (uid) => runLimited(uid, () => work);
 
-  const admitted = Array.from({ length: Math.max(PER_ACCOUNT, AT_ONCE) }, () => ask('eager'));
+  const admitted = Array.from({ length: Math.max(MAX_PER_ACCOUNT, CONCURRENCY) }, () =>
+    ask('eager'),
+  );
   await assert.rejects(ask('eager'), { statusCode: 429 });
   admitted.push(ask('calm'));
   isUnderPressure = true;

@@ -116,6 +116,13 @@ test('rows that name no game are counted', () => {
   assert.deepEqual([rows.length, leftOut], [1, { notGames: 0, untitled: 2 }]);
 });
 
+test('ids survive a spreadsheet that groups their digits and adds them up', () => {
+  const ids = ['15,610', '15.610', '15\u202f610', '15610.0', '15.610,00'];
+  const rows = [...ids.map((id) => `Hades;${id};`), 'Total;7;Played', 'Total;78057;'];
+  const file = ['Title;IGDB ID;Status', ...rows].join('\n');
+  assert.deepEqual(column(file, 'igdbId'), [...ids.map(() => 15610), 7]);
+});
+
 test('a file that cannot be read is refused with its cause', () => {
   const refusals = [
     [' \n\n', { code: 'no_titles' }],

@@ -25,6 +25,7 @@ const NOT_FULL_GAMES = [
   acclaimed(9005, 'Evergreen: Gold Edition', { version_parent: 9001 }),
   acclaimed(9006, 'Evergreen HD', { game_type: 9 }),
   acclaimed(9007, 'Ever Greener', { game_type: 9, parent_game: 9001 }),
+  acclaimed(9008, 'The Green Box', { game_type: 3 }),
 ];
 const games = [
   ...generateGames({ count: 1600 }),

@@ -4,7 +4,7 @@ import { generateGames } from '@laurel/dev/catalogue/generated.js';
 import { startCatalogueStandIn } from '@laurel/dev/catalogue/index.js';
 import { createScratchDatabase } from '@laurel/dev/database.js';
 import { startStack } from '@laurel/dev/stack.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { onboarding, win } from '../support/events.js';
 import { newPlayer } from '../support/player.js';
 
@@ -40,7 +40,7 @@ const visibleIds = ({ db }) => db('games').where({ hidden: false }).orderBy('id'
 const idsOf = (games) => games.map(({ id }) => id);
 const queriesWith = (igdb, text) => igdb.requests.filter(({ body }) => body?.includes?.(text));
 const tokensGiven = (igdb) => igdb.requests.filter(({ url }) => url.includes('token')).length;
-const whenMidSync = (igdb) => eventually(() => queriesWith(igdb, 'id > 500;').length > 0);
+const whenMidSync = (igdb) => waitUntil(() => queriesWith(igdb, 'id > 500;').length > 0);
 
 async function letTimePass(server, interval) {
   await server.db.raw(
@@ -88,7 +88,7 @@ test('the best-known games arrive first, and until then the pool is refused', as
   assert.deepEqual([status, body.code], [503, 'catalogue_loading']);
 
   igdb.setFault('stall', { path: '/v4/games', after: 1 });
-  await eventually(async () => (await player.get('/top-pool')).status === 200);
+  await waitUntil(async () => (await player.get('/top-pool')).status === 200);
   const mostRated = MANY.toSorted((a, b) => b.total_rating_count - a.total_rating_count);
   assert.deepEqual(new Set(await visibleIds(server)), new Set(idsOf(mostRated.slice(0, 500))));
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { createCovers } from '@laurel/server/src/services/covers/index.js';
 import sharp from 'sharp';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { newPlayer } from '../support/player.js';
 import { serveDuringTests } from '../support/server.js';
 
@@ -113,6 +113,6 @@ test("the pool's colours are warmed without anybody asking", async (t) => {
   t.after(covers.stop);
   covers.start();
   const color = async () => (await stack.db('games').where({ name: 'warmed' }).first()).cover_color;
-  await eventually(color);
+  await waitUntil(color);
   assert.match(await color(), RED);
 });

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { userIdOf } from '@laurel/dev/sign-in/logins.js';
-import { createSignInSweeper } from '@laurel/server/src/services/sign-in/sweeper.js';
 import { fullAccount, rowsMentioning } from '../support/fullAccount.js';
 import { newPlayer } from '../support/player.js';
 import { serveDuringTests } from '../support/server.js';
@@ -11,8 +10,7 @@ const stack = serveDuringTests();
 
 const isRevoked = ({ login }) => stack.signIn.revocation.logins.includes(login);
 const statusOf = async (player) => (await player.get('/me')).status;
-const sweep = () =>
-  createSignInSweeper({ ...stack.services, db: stack.db, log: stack.app.log }).sweep();
+const sweep = () => stack.services.sweeper.sweep();
 
 test("deleting data leaves no row in any table, and revokes Apple's token", async () => {
   const [player, neighbour] = [await fullAccount(stack), await fullAccount(stack)];

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { AT_ONCE, IN_LINE, PER_ACCOUNT } from '@laurel/server/src/services/discover/shedding.js';
+import {
+  CONCURRENCY,
+  MAX_QUEUE_LENGTH,
+  MAX_PER_ACCOUNT,
+} from '@laurel/server/src/services/discover/shedding.js';
 import { rankedInOrder, win } from '../support/events.js';
 import { firstIds } from '../support/games.js';
 import { newPlayer } from '../support/player.js';
@@ -41,10 +45,10 @@ test('an account that asks too often gets 429, and nothing else is held up', asy
 });
 
 test('a full line gets 503 at once, while duels keep flowing', async () => {
-  const length = Math.floor((AT_ONCE + IN_LINE) / PER_ACCOUNT) + 1;
+  const length = Math.floor((CONCURRENCY + MAX_QUEUE_LENGTH) / MAX_PER_ACCOUNT) + 1;
   const players = await Promise.all(Array.from({ length }, unlockedPlayer));
   stack.discover.setMode('stall');
-  const replies = players.flatMap((player) => ask(player, PER_ACCOUNT));
+  const replies = players.flatMap((player) => ask(player, MAX_PER_ACCOUNT));
   assertBusy(await Promise.race(replies), 503);
   await assertDuelsFlow(players[0]);
 
@@ -57,7 +61,7 @@ test('a full line gets 503 at once, while duels keep flowing', async () => {
 test('the dev switch gives canned cards and busy replies', async () => {
   const player = await unlockedPlayer();
   for (const mode of [429, 503]) {
-    await player.put('/dev/discover', { mode });
+    await player.put('/dev/discover', { mode: String(mode) });
     assertBusy(await player.get('/recommendations'), mode);
   }
   await player.put('/dev/discover', { mode: 'canned' });

@@ -4,10 +4,10 @@ import { startCatalogueStandIn } from '@laurel/dev/catalogue/index.js';
 import { createScratchDatabase } from '@laurel/dev/database.js';
 import { applyEvents, emptyAccount } from '@laurel/rules';
 import { readDuels, readHistory } from '@laurel/server/src/db/accountReads.js';
-import { connect } from '@laurel/server/src/db/connection.js';
+import { connect, migrate } from '@laurel/server/src/db/connection.js';
 import { loadAccount } from '@laurel/server/src/services/account/load.js';
 import { onboarding, win } from '../support/events.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { firstIds } from '../support/games.js';
 import { newPlayer, playerOf } from '../support/player.js';
 import { isHealthy, spawnRelease, startRelease } from '../support/releaseServer.js';
@@ -34,7 +34,7 @@ async function serve(t, more) {
 
 async function playerWithGames(server) {
   const player = await newPlayer(server);
-  await eventually(async () => (await player.get('/top-pool')).status === 200);
+  await waitUntil(async () => (await player.get('/top-pool')).status === 200);
   await player.record([onboarding(firstIds(20))]);
   return player;
 }
@@ -54,16 +54,18 @@ const serverConnections = () =>
   db('pg_stat_activity').whereRaw("application_name = 'release' and datname = current_database()");
 
 /** Sends a batch, and runs `interrupt` while the server is stuck halfway through saving it. */
-async function sendInterrupted(player, duels, interrupt) {
-  let sending;
+async function interruptSaving(player, duels, interrupt) {
+  let reply;
   await db.transaction(async (trx) => {
     await trx.raw('lock table pairs_seen in share mode');
-    sending = player.post('/duels', { duels }).catch(() => ({ status: 'no reply' }));
-    await eventually(() => serverConnections().where({ wait_event_type: 'Lock' }).first());
+    reply = player.post('/duels', { duels }).catch(() => ({ status: 'no reply' }));
+    await waitUntil(() => serverConnections().where({ wait_event_type: 'Lock' }).first());
     await interrupt();
   });
-  return sending;
+  return { reply };
 }
+
+const sendInterrupted = async (...request) => (await interruptSaving(...request)).reply;
 
 test('two servers migrate one new database together, and count each duel once', async (t) => {
   const servers = await Promise.all([serve(t), serve(t)]);
@@ -103,7 +105,23 @@ test('cut database connections give 503, and the server recovers by itself', asy
   );
   assert.deepEqual([status, body.code], [503, 'unavailable']);
 
-  await eventually(async () => (await player.post('/duels', { duels })).status === 200);
+  await waitUntil(async () => (await player.post('/duels', { duels })).status === 200);
+  await assertCountedOnce(player, duels);
+});
+
+test("a server that hangs while it holds an account's lock loses it", async (t) => {
+  const [hung, healthy] = await Promise.all([serve(t, { DATABASE_LOCK_SECONDS: 4 }), serve(t)]);
+  const player = await playerWithGames(healthy);
+  const throughHung = playerOf(hung.url, player.session);
+  const duels = someDuels(5);
+
+  const { reply } = await interruptSaving(throughHung, duels, () =>
+    process.kill(hung.pid, 'SIGSTOP'),
+  );
+  await player.record(duels).finally(() => process.kill(hung.pid, 'SIGCONT'));
+
+  assert.equal((await reply).status, 503);
+  await throughHung.record(duels);
   await assertCountedOnce(player, duels);
 });
 
@@ -116,7 +134,7 @@ test('shutting down finishes the request in flight, and the log holds no token',
   let stopping;
   const { status } = await sendInterrupted(player, duels, async () => {
     stopping = server.stop();
-    await eventually(async () => !(await isHealthy(server.url)));
+    await waitUntil(async () => !(await isHealthy(server.url)));
   });
 
   const { exitCode, all: log } = await stopping;
@@ -129,12 +147,17 @@ test('shutting down finishes the request in flight, and the log holds no token',
 });
 
 test('starting names every setting that is missing or wrong', async () => {
-  const { exitCode, all } = await spawnRelease({ PORT: 'eighty', IGDB_CLIENT_ID: '' });
+  const { exitCode, all } = await spawnRelease({
+    PORT: 'eighty',
+    IGDB_CLIENT_ID: '',
+    TRUSTED_PROXIES: 'true',
+  });
   assert.equal(exitCode, 1);
   assert.match(all, /DATABASE_URL is not set/);
   assert.match(all, /IGDB_CLIENT_ID is not set/);
   assert.match(all, /IGDB_CLIENT_SECRET is not set/);
   assert.match(all, /PORT must be integer/);
+  assert.match(all, /TRUSTED_PROXIES must be IP addresses/);
   assert.doesNotMatch(all, /\n\s+at /);
 });
 
@@ -143,4 +166,16 @@ test('a database that is not there gets one plain line', async () => {
   const { exitCode, all } = await spawnRelease({ ...settings, DATABASE_URL: missing.href });
   assert.equal(exitCode, 1);
   assert.match(all, /^Laurel cannot start\. PostgreSQL did not answer .* Check DATABASE_URL\.$/m);
+});
+
+test('a database that a later version has migrated is refused in plain words', async (t) => {
+  await migrate(db);
+  const later = { name: '999_later.js', batch: 2 };
+  await db('knex_migrations').insert(later);
+  t.after(async () => await db('knex_migrations').where(later).delete());
+
+  const { exitCode, all } = await spawnRelease(settings);
+  assert.equal(exitCode, 1);
+  assert.match(all, /later version of Laurel\.\n.*999_later/);
+  assert.doesNotMatch(all, /\n\s+at /);
 });

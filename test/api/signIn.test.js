@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { COMMON_FAULTS, GITHUB_ERRORS, ID_TOKEN_FAULTS } from '@laurel/dev/sign-in/faults.js';
-import { createProviders } from '@laurel/server/src/services/sign-in/index.js';
+import { createProviders } from '@laurel/server/src/services/sign-in/providers/index.js';
 import { newPlayer, playerOf } from '../support/player.js';
 import { serveDuringTests } from '../support/server.js';
 import {

@@ -5,6 +5,7 @@ import { eventOf, onboarding, win } from '../support/events.js';
 import { newPlayer } from '../support/player.js';
 import { previewImport } from '../support/previewImport.js';
 import { serveDuringTests } from '../support/server.js';
+import { signedInPlayer } from '../support/signIn.js';
 
 const games = [
   ['Ōkami', 2006],
@@ -142,4 +143,18 @@ test("the JSON holds the account's data with its duels, and nobody else's", asyn
 
   const other = (await (await newPlayer(stack)).get('/export/account.json')).body;
   assert.deepEqual([other.entries, other.duels, other.games], [[], [], []]);
+});
+
+test('the JSON has the provider identity without its refresh token', async () => {
+  const player = await signedInPlayer(stack, 'apple');
+  const { identity } = (await player.get('/export/account.json')).body;
+  assert.deepEqual(Object.keys(identity), ['provider', 'subject', 'name']);
+});
+
+test("the JSON's history has only the last snapshot event", async () => {
+  const player = await newPlayer(stack);
+  const snapshots = [[1], [2, 1]].map((gameIds) => eventOf('snapshot', { gameIds }));
+  await player.record(snapshots);
+  const { history } = (await player.get('/export/account.json')).body;
+  assert.deepEqual(history, snapshots.slice(1));
 });

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { execaNode } from 'execa';
 import getPort from 'get-port';
-import { eventually } from './eventually.js';
+import { waitUntil } from './waitUntil.js';
 
 const ENTRY = fileURLToPath(import.meta.resolve('@laurel/server/index.js'));
 
@@ -36,7 +36,7 @@ export async function startRelease(settings) {
     ...settings,
   });
   const exited = child.then(({ all }) => Promise.reject(new Error(`The server stopped: ${all}`)));
-  await Promise.race([eventually(() => isHealthy(url)), exited]);
+  await Promise.race([waitUntil(() => isHealthy(url)), exited]);
   return {
     url,
     port,

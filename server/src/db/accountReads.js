@@ -29,6 +29,9 @@ const PARTS = {
     'settings', json_build_object('locale', locale, 'accent', accent,
       'platformIds', platform_ids, 'weeklyDuel', weekly_duel)) as head
     from accounts where uid = :uid`,
+  size: `select json_build_object('duels', duel_count,
+    'games', (select count(*) from collection_entries where uid = :uid))
+    from accounts where uid = :uid`,
   entries: mapOf('game_id', ENTRY, 'collection_entries'),
   entriesOf: mapOf(
     'game_id',
@@ -83,9 +86,17 @@ export async function lockAccount(trx, uid) {
   return row?.head;
 }
 
-/** The events that took effect, oldest first. */
+/**
+ * The events that took effect, oldest first. Each snapshot lists the whole ranking and replaces the
+ * one before, so all but the last are left out: a year of them can run to hundreds of megabytes.
+ */
 export function readHistory(db, uid) {
-  return db('events').where({ uid, ignored_because: null }).orderBy('revision').pluck('body');
+  const applied = () => db('events').where({ uid, ignored_because: null });
+  const lastSnapshot = applied().whereRaw("body->>'type' = 'snapshot'").max('revision');
+  return applied()
+    .whereRaw("(body->>'type' <> 'snapshot' or revision = ?)", [lastSnapshot])
+    .orderBy('revision')
+    .pluck('body');
 }
 
 /** The duels that stand, oldest first. */

@@ -1,4 +1,6 @@
 const SYNC_LOCK = "hashtext('catalogue_sync'), 0";
+// Exceeds the IGDB client's total retry time, so only a hung server reaches it.
+const IDLE_SESSION_TIMEOUT = '20min';
 
 /**
  * @typedef {object} SyncState
@@ -20,18 +22,19 @@ export const refreshStatistics = (db) => db.raw('analyze (skip_locked)');
 /**
  * Runs `work(transact)` unless another server holds the sync lock. `transact` opens transactions on
  * the very connection that holds the lock, so a server that loses the lock can no longer write, and
- * one that dies frees it at once.
+ * one that dies or hangs frees it.
  */
 export async function withSyncLock(db, work) {
   const connection = await db.client.acquireConnection();
-  const select = (sql) => db.first(db.raw(sql)).connection(connection);
+  const runSql = (sql) => db.raw(sql).connection(connection);
   try {
-    const { locked } = await select(`pg_try_advisory_lock(${SYNC_LOCK}) as locked`);
-    if (!locked) return;
+    const { rows } = await runSql(`select pg_try_advisory_lock(${SYNC_LOCK}) as locked`);
+    if (!rows[0].locked) return;
     try {
+      await runSql(`set idle_session_timeout = '${IDLE_SESSION_TIMEOUT}'`);
       await work((steps) => db.transaction(steps, { connection }));
     } finally {
-      await select(`pg_advisory_unlock(${SYNC_LOCK})`);
+      await runSql(`select pg_advisory_unlock(${SYNC_LOCK}); reset idle_session_timeout`);
     }
   } finally {
     await db.client.releaseConnection(connection);

@@ -5,3 +5,8 @@ export function readEveryRecommendation(db, uid) {
     .where({ uid })
     .orderBy(['created_at', 'game_id']);
 }
+
+/** The account's provider identity, or null for an anonymous account. */
+export async function readIdentity(db, uid) {
+  return (await db('identities').where({ uid }).first('provider', 'subject', 'name')) ?? null;
+}

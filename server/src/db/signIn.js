@@ -21,10 +21,14 @@ export async function takeStep(db, kind, secretHash) {
   return step?.details;
 }
 
-/** The identity's uid, if it has one. Until the transaction ends, nobody else can claim it. */
+/**
+ * The identity's uid, if it has one. Until the transaction ends, nobody else can claim the identity
+ * or delete that account.
+ */
 export async function lockIdentity(trx, { provider, subject }) {
   await trx.raw('select pg_advisory_xact_lock(hashtext(?), hashtext(?))', [provider, subject]);
-  return (await trx('identities').where({ provider, subject }).first('uid'))?.uid;
+  const owner = trx('identities').where({ provider, subject }).select('uid');
+  return (await trx('accounts').whereIn('uid', owner).forKeyShare().first('uid'))?.uid;
 }
 
 export async function saveIdentity(db, uid, { provider, subject, name, refreshToken }) {

@@ -1,6 +1,6 @@
 import plugin from 'fastify-plugin';
 import { Refusal } from '../refusal.js';
-import { uidOfToken } from '../services/sessions.js';
+import { uidOfToken } from '../services/sign-in/sessions.js';
 
 /** Sets `request.uid`, and requires it on every route that is not marked `public`. */
 export const session = plugin(async (app, { db }) => {
@@ -8,10 +8,11 @@ export const session = plugin(async (app, { db }) => {
   app.decorateRequest('sessionToken', null);
 
   app.addHook('onRequest', async (request, reply) => {
-    request.sessionToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    // A phone's HTTP cache outlives a sign-out. Routes without private data override this header.
+    reply.header('cache-control', 'no-store');
+    if (request.is404) return;
+    request.sessionToken = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (request.sessionToken) request.uid = await uidOfToken(db, request.sessionToken);
-    // A phone's HTTP cache would keep an account's replies on disk after it signs out.
-    if (request.uid) reply.header('cache-control', 'no-store');
   });
 
   // A step later than the look-up, so that refused requests count towards the rate limit.

@@ -28,8 +28,9 @@ export default async function coverRoutes(app, { covers }) {
     async handler({ params: { size, imageId }, log }, reply) {
       const image = await covers.image(size, imageId).catch((error) => {
         log.warn({ imageId }, `A cover could not be fetched: ${error.message}`);
-        reply.header('Retry-After', 10);
-        throw new Refusal(503, 'cover_unavailable', 'That cover is unavailable just now.');
+        throw new Refusal(503, 'cover_unavailable', 'That cover is unavailable just now.', {
+          retryAfter: 10,
+        });
       });
       if (!image) throw new Refusal(404, 'unknown_cover', 'There is no such cover.');
       return reply.headers(HEADERS).send(image);

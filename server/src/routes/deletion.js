@@ -1,22 +1,16 @@
+import { createPublicRouteOptions } from '../publicRouteOptions.js';
 import { sendPage } from '../pages/page.js';
 import { Refusal } from '../refusal.js';
-import { object } from '../schemas/common.js';
+import { noContent, object } from '../schemas/common.js';
 import { opaque, provider } from '../schemas/signIn.js';
 import { deleteAccount, deleteAccountOf } from '../services/sign-in/deletion.js';
-import { challengeFor, createHandOff } from '../services/sign-in/handOff.js';
-import { openToAnyone } from '../services/sign-in/routeOptions.js';
+import { challengeFor } from '../services/sign-in/handOff.js';
 import { randomSecret } from '../services/sign-in/secrets.js';
-import { createSignInSweeper } from '../services/sign-in/sweeper.js';
 
 const tags = ['account'];
 
-export default async function deletionRoutes(app, { db, settings, providers }) {
+export default async function deletionRoutes(app, { db, settings, providers, handOff }) {
   const context = { db, providers, log: app.log };
-  const handOff = createHandOff(context);
-
-  const sweeper = createSignInSweeper(context);
-  app.addHook('onListen', async () => sweeper.start());
-  app.addHook('onClose', async () => sweeper.stop());
 
   app.delete(
     '/me/data',
@@ -24,7 +18,7 @@ export default async function deletionRoutes(app, { db, settings, providers }) {
       schema: {
         summary: "Delete the account and all its rows, and revoke Apple's token",
         tags,
-        response: { 204: { type: 'null' } },
+        response: { 204: noContent },
       },
     },
     async ({ uid }, reply) => {
@@ -35,7 +29,7 @@ export default async function deletionRoutes(app, { db, settings, providers }) {
 
   // The web pages for a player who no longer has the app. They play the app's part in a sign-in.
   const page = (summary, parts) => ({
-    ...openToAnyone(settings),
+    ...createPublicRouteOptions(settings),
     schema: { summary, tags, ...parts },
   });
   const params = object({ provider });
@@ -53,7 +47,7 @@ export default async function deletionRoutes(app, { db, settings, providers }) {
     page('Web page: sign in to the account to delete', { params }),
     async (request, reply) => {
       const verifier = randomSecret();
-      const providerPage = await handOff.start({
+      const providerPage = await handOff.begin({
         provider: request.params.provider,
         returnUri: `/delete-account/${request.params.provider}/confirm`,
         returnState: verifier,

@@ -3,6 +3,7 @@ import { choice, object } from '../schemas/common.js';
 import { readCollection } from '../services/account/lists.js';
 import { readAccountData } from '../services/export/accountData.js';
 import { rankingCsv } from '../services/export/rankingCsv.js';
+import { createRequestLimiter } from '../services/requestLimiter.js';
 
 const tags = ['export'];
 
@@ -12,6 +13,12 @@ const asDownload = (reply, name) =>
 export default async function exportRoutes(app, { db }) {
   // Each reads a whole account, so they get far less than the usual allowance.
   const config = { rateLimit: { max: 30 } };
+  const runLimited = createRequestLimiter({
+    name: 'export',
+    concurrency: 1,
+    getMaxQueueLength: () => 16,
+    maxPerAccount: 4,
+  });
 
   app.get(
     '/export/ranking.csv',
@@ -25,7 +32,7 @@ export default async function exportRoutes(app, { db }) {
       },
     },
     async ({ uid, query }, reply) => {
-      const collection = await readCollection(db, uid);
+      const collection = await runLimited(uid, () => readCollection(db, uid));
       asDownload(reply, 'laurel-ranking.csv').type('text/csv; charset=utf-8');
       return rankingCsv(collection, query.locale ?? collection.settings.locale);
     },
@@ -42,7 +49,7 @@ export default async function exportRoutes(app, { db }) {
       },
     },
     async ({ uid }, reply) => {
-      const data = await readAccountData(db, uid);
+      const data = await runLimited(uid, () => readAccountData(db, uid));
       asDownload(reply, 'laurel-account.json');
       return data;
     },

@@ -1,16 +1,19 @@
 import { LIMITS } from '@laurel/rules';
 import { list, object } from '../schemas/common.js';
 import { importRow, matchedRows, preview, unreadable } from '../schemas/import.js';
-import { BATCH_ROWS, createMatcher } from '../services/import/matcher.js';
-import { readLibrary } from '../services/import/readLibrary.js';
+import { BATCH_ROWS } from '../services/import/matcher.js';
 import { Unreadable } from '../services/import/unreadable.js';
 
 const tags = ['import'];
 
 /** In a scope of its own, since here any content type means the file's bytes. */
-async function previewRoute(app, { match }) {
+async function previewRoute(app, { importer }) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+  // Multipart boundaries and part headers would be parsed as titles.
+  app.addContentTypeParser('multipart/form-data', async () => {
+    throw new Unreadable('form_upload');
+  });
   app.setErrorHandler((thrown, _request, reply) => {
     const error =
       thrown.code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? new Unreadable('too_large') : thrown;
@@ -31,19 +34,16 @@ async function previewRoute(app, { match }) {
         response: { 200: preview, 422: unreadable },
       },
     },
-    async ({ body = Buffer.alloc(0), query }, reply) => {
-      const { rows, leftOut } = readLibrary(body);
-      const matched = await match(rows.slice(0, query.limit), reply);
-      return { rows: matched, remaining: rows.slice(query.limit), leftOut };
-    },
+    ({ uid, body = Buffer.alloc(0), query }, reply) =>
+      importer.previewFile(uid, body, {
+        limit: query.limit,
+        isAbandoned: () => reply.raw.destroyed,
+      }),
   );
 }
 
-export default async function importRoutes(app, { db, search }) {
-  const matchRows = createMatcher({ db, search });
-  const match = (rows, reply) => matchRows(rows, () => reply.raw.destroyed);
-
-  await app.register(previewRoute, { match });
+export default async function importRoutes(app, { importer }) {
+  await app.register(previewRoute, { importer });
 
   app.post(
     '/import/matches',
@@ -55,6 +55,8 @@ export default async function importRoutes(app, { db, search }) {
         response: { 200: object({ rows: matchedRows }) },
       },
     },
-    async ({ body }, reply) => ({ rows: await match(body.rows, reply) }),
+    async ({ uid, body }, reply) => ({
+      rows: await importer.matchRows(uid, body.rows, { isAbandoned: () => reply.raw.destroyed }),
+    }),
   );
 }

@@ -1,14 +1,11 @@
 import { deleteMergeOffer } from '../db/signIn.js';
-import { object } from '../schemas/common.js';
+import { noContent, object } from '../schemas/common.js';
 import { linkOutcome, proof, session } from '../schemas/signIn.js';
-import { createHandOff } from '../services/sign-in/handOff.js';
 import { bringAlong, linkIdentity } from '../services/sign-in/linking.js';
 
 const tags = ['sign-in'];
 
-export default async function linkingRoutes(app, { db, providers }) {
-  const handOff = createHandOff({ db, providers, log: app.log });
-
+export default async function linkingRoutes(app, { db, handOff }) {
   app.post(
     '/auth/link',
     {
@@ -40,7 +37,7 @@ export default async function linkingRoutes(app, { db, providers }) {
       schema: {
         summary: 'Stay anonymous, and give up the way into the account that linking found',
         tags,
-        response: { 204: { type: 'null' } },
+        response: { 204: noContent },
       },
     },
     async ({ uid }, reply) => {

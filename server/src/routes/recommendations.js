@@ -6,14 +6,14 @@ import { receipt } from '../schemas/events.js';
 import { games } from '../schemas/game.js';
 import { recordOrRefuse } from '../services/account/record.js';
 import { dealCards } from '../services/discover/deal.js';
-import { Busy, createLine } from '../services/discover/shedding.js';
+import { createDiscoverLimiter } from '../services/discover/shedding.js';
 
 const tags = ['discover'];
 
 export default async function recommendationRoutes(app, { db, settings, recommender }) {
-  // It only measures here: the line decides whom to refuse.
+  // The plugin only measures event loop delay. The limiter decides which requests to reject.
   await app.register(underPressure, { maxEventLoopDelay: 200, pressureHandler() {} });
-  const inTurn = createLine(app.isUnderPressure);
+  const runLimited = createDiscoverLimiter(app.isUnderPressure);
 
   app.get(
     '/recommendations',
@@ -30,11 +30,8 @@ export default async function recommendationRoutes(app, { db, settings, recommen
           503: problem,
         },
       },
-      async onError(_request, reply, error) {
-        if (error instanceof Busy) reply.header('retry-after', error.retryAfter);
-      },
     },
-    ({ uid }) => inTurn(uid, () => dealCards({ db, recommender }, uid)),
+    ({ uid }) => runLimited(uid, () => dealCards({ db, recommender }, uid)),
   );
 
   app.post(

@@ -1,18 +1,20 @@
-import { findShowcase } from '../db/showcase.js';
+import { findShowcase } from '../db/topPool.js';
+import { createPublicRouteOptions } from '../publicRouteOptions.js';
 import { sendPage } from '../pages/page.js';
 import { Refusal } from '../refusal.js';
-import { choice, list, nullable, object } from '../schemas/common.js';
-import { game } from '../schemas/game.js';
+import { choice, list, noContent, nullable, object } from '../schemas/common.js';
+import { games } from '../schemas/game.js';
 import { locale, opaque, proof, provider, session } from '../schemas/signIn.js';
-import { closeSession, openAnonymousSession, openProviderSession } from '../services/sessions.js';
-import { createHandOff } from '../services/sign-in/handOff.js';
-import { openToAnyone } from '../services/sign-in/routeOptions.js';
+import {
+  closeSession,
+  openAnonymousSession,
+  openProviderSession,
+} from '../services/sign-in/sessions.js';
 
 const tags = ['sign-in'];
-const redirect = { 302: { type: 'null' } };
+const redirect = { 302: noContent };
 
-export default async function signInRoutes(app, { db, settings, providers }) {
-  const handOff = createHandOff({ db, providers, log: app.log });
+export default async function signInRoutes(app, { db, settings, providers, handOff }) {
   const returnUris = settings.SIGN_IN_RETURN_URIS.split(',').map((uri) => uri.trim());
 
   app.get(
@@ -22,7 +24,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
       schema: {
         summary: 'The providers on offer, and three well-known games for the sign-in screen',
         tags,
-        response: { 200: object({ providers: list(provider), showcase: list(game) }) },
+        response: { 200: object({ providers: list(provider), showcase: games }) },
       },
     },
     async () => ({ providers: [...providers.keys()], showcase: await findShowcase(db) }),
@@ -31,7 +33,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
   app.get(
     '/auth/:provider/start',
     {
-      ...openToAnyone(settings),
+      ...createPublicRouteOptions(settings),
       schema: {
         summary: "Send the browser to a provider's sign-in page",
         tags,
@@ -49,7 +51,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
       if (!returnUris.includes(query.redirect_uri)) {
         throw new Refusal(400, 'unknown_return_address', 'Sign-in cannot return to that address.');
       }
-      const providerPage = await handOff.start({
+      const providerPage = await handOff.begin({
         provider: params.provider,
         returnUri: query.redirect_uri,
         returnState: query.state,
@@ -62,7 +64,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
   app.get(
     '/auth/:provider/callback',
     {
-      ...openToAnyone(settings),
+      ...createPublicRouteOptions(settings),
       schema: {
         summary: "Verify a provider's answer, and send the browser back to the app with a ticket",
         tags,
@@ -80,7 +82,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
   app.post(
     '/auth/session',
     {
-      ...openToAnyone(settings),
+      ...createPublicRouteOptions(settings),
       schema: {
         summary: 'Trade a ticket for a session, creating the account on a first visit',
         tags,
@@ -94,7 +96,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
   app.post(
     '/auth/anonymous',
     {
-      ...openToAnyone(settings),
+      ...createPublicRouteOptions(settings),
       schema: {
         summary: 'Create an anonymous account and its session',
         tags,
@@ -111,7 +113,7 @@ export default async function signInRoutes(app, { db, settings, providers }) {
       schema: {
         summary: 'Sign out: revoke this token. An anonymous account is deleted with it',
         tags,
-        response: { 204: { type: 'null' } },
+        response: { 204: noContent },
       },
     },
     async ({ uid, sessionToken }, reply) => {

@@ -1,7 +1,8 @@
+import { Refusal } from '../refusal.js';
 import { waitingItem } from '../schemas/account.js';
-import { gameId, list, object, timestamp, uuid } from '../schemas/common.js';
+import { gameId, list, nullable, object, timestamp, uuid } from '../schemas/common.js';
 import { receipt } from '../schemas/events.js';
-import { game } from '../schemas/game.js';
+import { games } from '../schemas/game.js';
 import { readWaitingList } from '../services/account/lists.js';
 import { recordOrRefuse } from '../services/account/record.js';
 
@@ -14,7 +15,7 @@ export default async function waitingRoutes(app, { db }) {
       schema: {
         summary: 'The waiting list, newest first',
         tags,
-        response: { 200: object({ items: list(waitingItem), games: list(game) }) },
+        response: { 200: object({ items: list(waitingItem), games }) },
       },
     },
     ({ uid }) => readWaitingList(db, uid),
@@ -36,6 +37,8 @@ export default async function waitingRoutes(app, { db }) {
       ]),
   );
 
+  const removeItem = (uid, id) => recordOrRefuse(db, uid, [{ type: 'unwait', gameId: id }]);
+
   app.delete(
     '/waiting/:gameId',
     {
@@ -46,6 +49,29 @@ export default async function waitingRoutes(app, { db }) {
         response: { 200: receipt },
       },
     },
-    ({ uid, params }) => recordOrRefuse(db, uid, [{ type: 'unwait', gameId: params.gameId }]),
+    ({ uid, params }) => removeItem(uid, params.gameId),
+  );
+
+  app.delete(
+    '/waiting',
+    {
+      schema: {
+        summary: 'Remove a game from the waiting list, by gameId in the query string or the body',
+        tags,
+        querystring: object({}, { gameId }),
+        body: nullable(object({}, { gameId })),
+        response: { 200: receipt },
+      },
+    },
+    async ({ uid, query, body }) => {
+      const id = query.gameId ?? body?.gameId;
+      if (!id)
+        throw new Refusal(
+          400,
+          'bad_request',
+          'gameId is required in the query string or the body.',
+        );
+      return removeItem(uid, id);
+    },
   );
 }

@@ -1,8 +1,19 @@
 import { ACCENT_CHOICES, CARD_STATES, LOCALES, SOURCES, WIDGET_PAIRS } from '@laurel/rules';
-import { choice, gameId, list, nullable, object, timestamp, uuid } from './common.js';
-import { game } from './game.js';
+import {
+  boolean,
+  choice,
+  gameId,
+  integer,
+  list,
+  nullable,
+  number,
+  object,
+  text,
+  timestamp,
+  uuid,
+} from './common.js';
+import { games } from './game.js';
 
-const integer = { type: 'integer' };
 const anyObject = { type: 'object', additionalProperties: true };
 const mapOf = (values) => ({ type: 'object', additionalProperties: values });
 const platformId = gameId;
@@ -11,7 +22,7 @@ const settings = {
   locale: choice(LOCALES),
   accent: choice(ACCENT_CHOICES),
   platformIds: list(platformId, { maxItems: 500 }),
-  weeklyDuel: { type: 'boolean' },
+  weeklyDuel: boolean,
 };
 
 export const settingsChanges = object({}, settings);
@@ -22,7 +33,7 @@ export const widgetPairs = list(list(gameId, { minItems: 2, maxItems: 2 }), {
 
 export const profile = object({
   uid: uuid,
-  provider: { type: 'string' },
+  provider: text,
   ...settings,
   lastRankingViewAt: nullable(timestamp),
   revision: { ...integer, description: 'How many events the account has received.' },
@@ -32,7 +43,7 @@ export const waitingItem = object({ gameId, addedAt: timestamp });
 
 const entry = object({
   gameId,
-  elo: { type: 'number' },
+  elo: number,
   duels: integer,
   state: choice(['pending', 'settling', 'ranked']),
   serial: integer,
@@ -45,10 +56,10 @@ const entry = object({
 export const collection = object({
   revision: integer,
   entries: list(entry),
-  games: list(game),
+  games,
   wins: { ...anyObject, description: 'Winner id, then loser id, to the times it won.' },
   waiting: mapOf(timestamp),
-  unplayed: mapOf({ type: 'boolean' }),
+  unplayed: mapOf(boolean),
   cards: mapOf(choice(CARD_STATES)),
   settings: object(settings),
   snapshot: nullable(object({ takenAt: timestamp, gameIds: list(gameId) })),

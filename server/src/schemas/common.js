@@ -1,6 +1,12 @@
 const LARGEST_INTEGER_COLUMN = 2 ** 31 - 1;
 
-export const gameId = { type: 'integer', minimum: 1, maximum: LARGEST_INTEGER_COLUMN };
+export const integer = { type: 'integer' };
+export const number = { type: 'number' };
+export const boolean = { type: 'boolean' };
+export const text = { type: 'string' };
+export const noContent = { type: 'null' };
+
+export const gameId = { ...integer, minimum: 1, maximum: LARGEST_INTEGER_COLUMN };
 
 // The patterns narrow each format to the spellings that PostgreSQL and `Date` both read.
 export const uuid = { type: 'string', format: 'uuid', pattern: '^[0-9a-fA-F-]{36}$' };
@@ -32,4 +38,4 @@ export function nullable(schema) {
   return { ...schema, nullable: true };
 }
 
-export const problem = object({ code: { type: 'string' }, message: { type: 'string' } });
+export const problem = object({ code: text, message: text });

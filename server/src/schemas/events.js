@@ -1,8 +1,7 @@
 import { CARD_STATES, LIMITS, ORIGINS, SERIES_MATCHES, SOURCES } from '@laurel/rules';
 import { settingsChanges, widgetPairs } from './account.js';
-import { choice, gameId, list, object, timestamp, uuid } from './common.js';
+import { boolean, choice, gameId, integer, list, object, text, timestamp, uuid } from './common.js';
 
-const boolean = { type: 'boolean' };
 const gameIds = list(gameId, { maxItems: LIMITS.games });
 const source = choice(SOURCES);
 const stamp = { id: uuid, at: timestamp };
@@ -51,11 +50,8 @@ export const event = {
 export const batchOf = (items) => list(items, { maxItems: LIMITS.eventsPerRequest });
 
 export const receipt = object({
-  revision: { type: 'integer' },
+  revision: integer,
   results: list(
-    object(
-      { id: uuid, status: choice(['applied', 'duplicate', 'ignored']) },
-      { reason: { type: 'string' } },
-    ),
+    object({ id: uuid, status: choice(['applied', 'duplicate', 'ignored']) }, { reason: text }),
   ),
 });

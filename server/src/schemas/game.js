@@ -1,16 +1,22 @@
-const ids = { type: 'array', items: { type: 'integer' } };
+import { choice, integer, list, nullable, number, object, text } from './common.js';
 
-const properties = {
-  id: { type: 'integer' },
-  name: { type: 'string' },
-  coverImageId: { type: ['string', 'null'] },
-  coverColor: { type: ['string', 'null'], description: "The cover's leading hue, as #rrggbb" },
-  year: { type: ['integer', 'null'] },
-  platformIds: ids,
-  genreIds: ids,
-  rating: { type: ['number', 'null'], description: "IGDB's rating, from 0 to 100" },
-};
+export const game = object({
+  id: integer,
+  name: text,
+  coverImageId: nullable(text),
+  coverColor: { ...nullable(text), description: "The cover's leading hue, as #rrggbb" },
+  year: nullable(integer),
+  platformIds: list(integer),
+  genreIds: list(integer),
+  rating: { ...nullable(number), description: "IGDB's rating, from 0 to 100" },
+});
 
-export const game = { type: 'object', required: Object.keys(properties), properties };
+export const games = list(game);
 
-export const games = { type: 'array', items: game };
+export const platform = object({
+  id: integer,
+  name: text,
+  shortName: text,
+  maker: choice(['nintendo', 'playstation', 'xbox', 'sega', 'computer', 'mobile', 'other']),
+  games: { ...integer, description: 'How many games it has in the catalogue' },
+});

@@ -1,16 +1,25 @@
 import { LONGEST_TITLE } from '../services/import/row.js';
-import { choice, gameId, list, nullable, object, problem } from './common.js';
+import {
+  choice,
+  gameId,
+  integer,
+  list,
+  nullable,
+  number,
+  object,
+  problem,
+  text,
+} from './common.js';
 import { game, games } from './game.js';
 
-const integer = { type: 'integer' };
 const unknownUnlessGiven = (schema) => ({ ...nullable(schema), default: null });
 
-const title = { type: 'string', maxLength: LONGEST_TITLE };
+const title = { ...text, maxLength: LONGEST_TITLE };
 const details = {
   year: unknownUnlessGiven({ ...integer, minimum: 0, maximum: 9999 }),
   igdbId: unknownUnlessGiven(gameId),
   trackerId: unknownUnlessGiven(gameId),
-  rating: unknownUnlessGiven({ type: 'number' }),
+  rating: unknownUnlessGiven(number),
   shelf: { ...choice(['played', 'waiting']), default: 'played' },
 };
 

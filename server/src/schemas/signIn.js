@@ -1,9 +1,6 @@
 import { LOCALES } from '@laurel/rules';
 import { PROVIDER_SETTINGS } from '../services/sign-in/settings.js';
-import { choice, nullable, object, uuid } from './common.js';
-
-const text = { type: 'string' };
-const count = { type: 'integer' };
+import { choice, integer, nullable, object, text, uuid } from './common.js';
 
 export const provider = choice(Object.keys(PROVIDER_SETTINGS));
 export const locale = choice(LOCALES);
@@ -22,7 +19,7 @@ export const linkOutcome = object({
   provider,
   name: nullable(text),
   existing: {
-    ...nullable(object({ games: count, duels: count })),
+    ...nullable(object({ games: integer, duels: integer })),
     description: 'Null once linked. Otherwise the account that this identity has already.',
   },
 });

@@ -16,11 +16,16 @@ export async function readCollection(db, uid) {
   };
 }
 
-/** The waiting list, newest first, with its games. */
-export async function readWaitingList(db, uid) {
-  const { waiting } = await readAccountParts(db, uid, { waiting: true });
-  const items = Object.entries(waiting)
+/** An account's `waiting` as a list, newest first. */
+export function listWaitingItems(waiting) {
+  return Object.entries(waiting)
     .map(([gameId, addedAt]) => ({ gameId: Number(gameId), addedAt }))
     .sort((a, b) => b.addedAt.localeCompare(a.addedAt));
-  return { items, games: await findGames(db, Object.keys(waiting).map(Number)) };
+}
+
+/** The waiting list with its games. */
+export async function readWaitingList(db, uid) {
+  const { waiting } = await readAccountParts(db, uid, { waiting: true });
+  const games = await findGames(db, Object.keys(waiting).map(Number));
+  return { items: listWaitingItems(waiting), games };
 }

@@ -21,7 +21,6 @@ export const GAME_FIELDS = [
   'franchises.name',
   'involved_companies.developer',
   'involved_companies.company.name',
-  'similar_games',
   'alternative_names.name',
 ].join(',');
 
@@ -70,7 +69,6 @@ export function toGameRow(game) {
     series: namedList(game.collections),
     franchises: namedList(game.franchises),
     studios: namedList(developers.map(({ company }) => company)),
-    similar_ids: ids(game.similar_games),
     alternative_names: list(list(game.alternative_names).map((other) => text(other.name))),
     hidden: !name || themeIds.includes(EROTIC_THEME),
   };

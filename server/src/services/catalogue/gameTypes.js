@@ -9,7 +9,7 @@ export const GAME_TYPE = {
 };
 
 /** Games in their own right, as opposed to add-ons, bundles, mods and ports. */
-export const FULL_GAME_TYPES = Object.values(GAME_TYPE);
+export const FULL_GAME_TYPES = Object.values(GAME_TYPE).filter((type) => type !== GAME_TYPE.bundle);
 
 /** What needs another game to be played: DLC, expansions, mods, episodes, seasons, packs, updates. */
 export const ADD_ON_TYPES = [1, 2, 5, 6, 7, 13, 14];

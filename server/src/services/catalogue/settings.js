@@ -1,5 +1,10 @@
 const secret = { type: 'string', minLength: 1 };
-const address = (url) => ({ type: 'string', pattern: '^https?://.*[^/]$', default: url });
+const address = (url) => ({
+  type: 'string',
+  pattern: '^https?://.*[^/]$',
+  description: 'an HTTP(S) URL without a trailing slash',
+  default: url,
+});
 const positive = (value) => ({ type: 'number', exclusiveMinimum: 0, default: value });
 
 export const catalogueSettings = {

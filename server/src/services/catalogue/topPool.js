@@ -1,4 +1,4 @@
-import { findBestRated, replaceTopPool } from '../../db/catalogue.js';
+import { findBestRated, replaceTopPool } from '../../db/topPool.js';
 import { FULL_GAME_TYPES, GAME_TYPE } from './gameTypes.js';
 import { starterOrder } from './starterOrder.js';
 

@@ -1,7 +1,7 @@
 import { readDuels, readHistory } from '../../db/accountReads.js';
-import { readEveryRecommendation } from '../../db/export.js';
+import { readEveryRecommendation, readIdentity } from '../../db/export.js';
 import { findGames } from '../../db/games.js';
-import { readCollection, readWaitingList } from '../account/lists.js';
+import { readCollection, listWaitingItems } from '../account/lists.js';
 import { loadProfile } from '../account/load.js';
 
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', readOnly: true };
@@ -9,8 +9,9 @@ const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', readOnly: true };
 /** Everything held about an account, bar its credentials, as it stood at one moment. */
 export function readAccountData(db, uid) {
   return db.transaction(async (trx) => {
-    const { entries, unplayed, snapshot, widgetPairs } = await readCollection(trx, uid);
-    const { items: waiting } = await readWaitingList(trx, uid);
+    const collection = await readCollection(trx, uid);
+    const { entries, unplayed, snapshot, widgetPairs } = collection;
+    const waiting = listWaitingItems(collection.waiting);
     const duels = await readDuels(trx, uid);
     const recommendations = await readEveryRecommendation(trx, uid);
     const unplayedIds = Object.keys(unplayed).map(Number);
@@ -24,6 +25,7 @@ export function readAccountData(db, uid) {
       version: 1,
       exportedAt: new Date().toISOString(),
       account: await loadProfile(trx, uid),
+      identity: await readIdentity(trx, uid),
       entries,
       waiting,
       unplayedIds,

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { listWaitingItems } from '../account/lists.js';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -24,19 +25,16 @@ export function rankingCsv({ entries, waiting, games }, locale) {
   const gamesById = new Map(games.map((game) => [game.id, game]));
 
   function line(status, { gameId, addedAt, position, elo, duels }) {
-    const { name, year } = gamesById.get(Number(gameId));
+    const { name, year } = gamesById.get(gameId);
     return [position, name, year, status, elo, duels, addedAt.slice(0, 10), gameId];
   }
 
   const owned = entries.map(({ elo, ...entry }, at) =>
     entry.state === 'pending' ? entry : { ...entry, position: at + 1, elo: Math.round(elo) },
   );
-  const toPlay = Object.entries(waiting)
-    .map(([gameId, addedAt]) => ({ gameId, addedAt }))
-    .sort((a, b) => b.addedAt.localeCompare(a.addedAt));
   const data = [
     ...owned.map((entry) => line(statuses.played, entry)),
-    ...toPlay.map((item) => line(statuses.waiting, item)),
+    ...listWaitingItems(waiting).map((item) => line(statuses.waiting, item)),
   ];
   // Without the mark, Excel reads UTF-8 as the system's legacy encoding.
   return BYTE_ORDER_MARK + Papa.unparse([fields, ...data], { delimiter, escapeFormulae: true });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@laurel/rules';
 import PQueue from 'p-queue';
 import { findGames } from '../../db/games.js';
-import { Refusal } from '../../refusal.js';
+import { splitIntoBatches } from '../batches.js';
 import { chooseMatch } from './chooseMatch.js';
 
 export const BATCH_ROWS = 100;
@@ -9,14 +9,12 @@ export const BATCH_ROWS = 100;
 const MOST_CANDIDATES = 5;
 // Shared by every import, so that most database connections stay free for duels.
 const SEARCHES_AT_ONCE = 3;
-const IMPORTS_AT_ONCE = 16;
 // What stores add to a title: "Okami (PS2)", "Control - Ultimate Edition", "Fallout 3 GOTY".
 const LAST_PART = /\s*(?:[:([]|\s[-–—]\s)[^:([]*$|\s(?:goty|\S+ edition)$/i;
 
-/** Finds the catalogue's game for each row of an import. It writes nothing. */
+/** Finds the catalogue's game for each row of an import. */
 export function createMatcher({ db, search }) {
   const searches = new PQueue({ concurrency: SEARCHES_AT_ONCE });
-  let running = 0;
 
   async function findSimilar(title) {
     const find = () => search.find(title.slice(0, LIMITS.queryLength), { limit: MOST_CANDIDATES });
@@ -59,18 +57,11 @@ export function createMatcher({ db, search }) {
    * @returns the same rows in the same order, each with its `match` and `candidates`
    */
   return async function matchRows(rows, isAbandoned) {
-    if (running >= IMPORTS_AT_ONCE) {
-      throw new Refusal(503, 'import_busy', 'Many imports are running. Try again shortly.');
+    const matched = [];
+    for (const batch of splitIntoBatches(rows, BATCH_ROWS)) {
+      if (isAbandoned()) break;
+      matched.push(...(await matchBatch(batch)));
     }
-    running += 1;
-    try {
-      const matched = [];
-      for (let from = 0; from < rows.length && !isAbandoned(); from += BATCH_ROWS) {
-        matched.push(...(await matchBatch(rows.slice(from, from + BATCH_ROWS))));
-      }
-      return matched;
-    } finally {
-      running -= 1;
-    }
+    return matched;
   };
 }

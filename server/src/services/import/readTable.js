@@ -8,7 +8,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = { characters: 16_000, rows: 30 };
 // Further down, a lone "Game" is more likely a game than a header.
 const LONE_HEADER_WITHIN_ROWS = 4;
-const NO_TITLE = /^((sub|grand )?total(s|es)?:?)?$/i;
+const TOTAL_LABEL = /^(sub|grand )?total(s|es)?:?$/i;
 
 const isFilled = (cell) => cell.trim() !== '';
 
@@ -61,6 +61,10 @@ function rowFrom(cellsOf) {
   });
 }
 
+/** A totals row also sums the id column, which gives another game's id. It has no status. */
+const isTotalsRow = (cellsOf) =>
+  cellsOf('title').some((cell) => TOTAL_LABEL.test(cell)) && !cellsOf('status').some(isFilled);
+
 /** Reads the rows under a header from `findHeader`. */
 export function readTable(text, { delimiter, number, columns, width }) {
   const { data, errors } = parse(text, delimiter);
@@ -80,7 +84,10 @@ export function readTable(text, { delimiter, number, columns, width }) {
     )
     .filter((cellsOf) => cellsOf('mediaType').every((type) => !type || roleOf(type) === 'game'));
   requireWithinLimit(games);
-  const rows = games.map(rowFrom).filter((row) => row.igdbId || !NO_TITLE.test(row.title));
+  const rows = games
+    .filter((cellsOf) => !isTotalsRow(cellsOf))
+    .map(rowFrom)
+    .filter((row) => row.title || row.igdbId);
   return {
     rows,
     leftOut: { notGames: body.length - games.length, untitled: games.length - rows.length },

@@ -18,7 +18,11 @@ const FORMULA_GUARD = /^'(?=[=+\-@])/;
  * @property {?number} rating on the file's own scale
  */
 
-const idIn = (cell) => Number(/^(\d{1,9})([.,]0{1,2})?$/.exec(cell)?.[1]) || null;
+/** A spreadsheet may have saved 1561 as 1,561 or 1561.0. */
+function parseId(cell) {
+  const ungrouped = cell.replace(/(?<=\d)[.,\s](?=\d{3}\b)/g, '');
+  return Number(/^(\d{1,9})([.,]0{1,2})?$/.exec(ungrouped)?.[1]) || null;
+}
 
 function ratingIn(cell) {
   const rating = Number.parseFloat(cell.normalize('NFKC').replace(',', '.'));
@@ -27,8 +31,9 @@ function ratingIn(cell) {
 
 function yearIn(date) {
   // A spreadsheet that has lost a date's format shows it as days since the end of 1899.
-  if (/^[2-5]\d{4}$/.test(date))
+  if (/^[2-5]\d{4}$/.test(date)) {
     return new Date(Date.UTC(1899, 11, 30 + Number(date))).getUTCFullYear();
+  }
   return Number(YEAR_IN_DATE.exec(date)?.[1]) || null;
 }
 
@@ -44,8 +49,8 @@ export function toRow({ title = '', date = '', igdbId = '', trackerId = '', rati
   return {
     title: tidy.replace(YEAR_AFTER_TITLE, ''),
     year: yearIn(YEAR_AFTER_TITLE.exec(tidy)?.[1] ?? date),
-    igdbId: idIn(igdbId),
-    trackerId: idIn(trackerId),
+    igdbId: parseId(igdbId),
+    trackerId: parseId(trackerId),
     shelf,
     rating: ratingIn(rating),
   };

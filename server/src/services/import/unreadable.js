@@ -7,6 +7,7 @@ const MESSAGES = {
   not_utf8: () =>
     "This file's encoding is not UTF-8, so accents would be lost. Save it as CSV UTF-8.",
   not_csv: () => 'This is JSON, XML or another document. Import a CSV or a list of titles.',
+  form_upload: () => "Send the file's bytes as the request body, not as multipart/form-data.",
   no_title_column: () => 'No column is headed Title, Name or Game. Add that header.',
   broken_quotes: (row) => `A quotation mark in row ${row} is misplaced or never closed.`,
   extra_cells: (row) => `Row ${row} has more cells than the header. Quote titles that have commas.`,

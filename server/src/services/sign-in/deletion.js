@@ -1,19 +1,16 @@
-import { lockAccount } from '../../db/accountReads.js';
 import { deleteAccountRows } from '../../db/sessions.js';
 import { deleteRevocation, lockIdentity, queueRevocation, saveIdentity } from '../../db/signIn.js';
+import { withAccountLock } from '../account/lock.js';
 
 const REVOCATION_RETRIED_FOR = '30 days';
 
-async function erase(trx, uid) {
-  await lockAccount(trx, uid);
-  const revocations = await queueRevocation(trx, uid, REVOCATION_RETRIED_FOR);
-  await deleteAccountRows(trx, uid);
-  return revocations;
-}
-
 /** Removes an account and all its rows. An outage at Apple delays only the revocation. */
 export async function deleteAccount(context, uid) {
-  const revocations = await context.db.transaction((trx) => erase(trx, uid));
+  const revocations = await withAccountLock(context.db, uid, async (trx) => {
+    const queued = await queueRevocation(trx, uid, REVOCATION_RETRIED_FOR);
+    await deleteAccountRows(trx, uid);
+    return queued;
+  });
   for (const revocation of revocations) await tryRevocation(context, revocation);
 }
 

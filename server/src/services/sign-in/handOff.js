@@ -37,7 +37,7 @@ export function createHandOff({ db, providers, log }) {
 
   return {
     /** @returns {Promise<string>} The provider's sign-in page. The caller vouches for `returnUri`. */
-    async start({ provider, returnUri, returnState, challenge }) {
+    async begin({ provider, returnUri, returnState, challenge }) {
       const { authorizationUrl } = providerNamed(provider);
       const own = { nonce: randomSecret(), verifier: randomSecret() };
       const state = await issue('attempt', { provider, returnUri, returnState, challenge, ...own });
@@ -55,7 +55,7 @@ export function createHandOff({ db, providers, log }) {
 
     /**
      * Spends `<ticket>.<codeVerifier>`. Another app can catch the ticket, but lacks the verifier.
-     * @returns {Promise<import('./index.js').Identity & {provider: string}>}
+     * @returns {Promise<import('./providers/index.js').Identity & {provider: string}>}
      */
     async redeem({ provider, token }) {
       const [secret, ...verifier] = token.split('.');

@@ -1,5 +1,4 @@
-import { LIMITS } from '@laurel/rules';
-import { lockAccount, readDuels, readHistory } from '../../db/accountReads.js';
+import { lockAccount, readAccountParts, readDuels, readHistory } from '../../db/accountReads.js';
 import { setProvider } from '../../db/sessions.js';
 import {
   deleteMergeOffer,
@@ -9,10 +8,11 @@ import {
   saveMergeOffer,
 } from '../../db/signIn.js';
 import { Refusal } from '../../refusal.js';
-import { loadAccount, requireHead } from '../account/load.js';
-import { recordOrRefuse } from '../account/record.js';
-import { openSession } from '../sessions.js';
+import { loadAccount } from '../account/load.js';
+import { withAccountLock } from '../account/lock.js';
+import { recordInTransaction } from '../account/record.js';
 import { eventsToBring } from './eventsToBring.js';
+import { openSession } from './sessions.js';
 
 const OFFER_LIFE = '10 minutes';
 
@@ -22,17 +22,16 @@ const OFFER_LIFE = '10 minutes';
  */
 export function linkIdentity(db, uid, identity) {
   const { provider, name = null } = identity;
-  return db.transaction(async (trx) => {
+  return withAccountLock(db, uid, async (trx, head) => {
     const ownerUid = await lockIdentity(trx, identity);
-    const head = requireHead(await lockAccount(trx, uid));
     if (head.provider !== 'anonymous' && ownerUid !== uid) {
       throw new Refusal(409, 'already_linked', 'This account is linked to another sign-in.');
     }
 
     if (ownerUid && ownerUid !== uid) {
       await saveMergeOffer(trx, { uid, targetUid: ownerUid, life: OFFER_LIFE });
-      const { entries, duelCount } = (await loadAccount(trx, ownerUid)).account;
-      return { provider, name, existing: { games: Object.keys(entries).length, duels: duelCount } };
+      const { size } = await readAccountParts(trx, ownerUid, { size: true });
+      return { provider, name, existing: size };
     }
 
     await saveIdentity(trx, uid, identity);
@@ -55,8 +54,7 @@ async function readSource(trx, uid) {
  * there. The anonymous account stays until its phone signs out, so a lost reply is safe to retry.
  */
 export function bringAlong(db, uid) {
-  return db.transaction(async (trx) => {
-    requireHead(await lockAccount(trx, uid));
+  return withAccountLock(db, uid, async (trx) => {
     const target = await findMergeTarget(trx, uid);
     if (!target || !(await lockAccount(trx, target.uid))) {
       throw new Refusal(409, 'no_merge_offer', 'Sign in to the other account again first.');
@@ -64,10 +62,7 @@ export function bringAlong(db, uid) {
 
     const { account } = await loadAccount(trx, target.uid);
     const events = eventsToBring(await readSource(trx, uid), account, new Date().toISOString());
-    // In batches, so that a long history holds up other players no more than a sync does.
-    while (events.length > 0) {
-      await recordOrRefuse(trx, target.uid, events.splice(0, LIMITS.eventsPerRequest));
-    }
+    await recordInTransaction(trx, target.uid, events);
     return openSession(trx, target);
   });
 }

@@ -4,7 +4,7 @@ import { SettingsError } from '../../../settings.js';
 import { createIdTokenVerifier } from './idTokens.js';
 import { createOAuthClient } from './oauthClient.js';
 
-/** @returns {import('../index.js').Provider} */
+/** @returns {import('./index.js').Provider} */
 export function createApple({ settings, server, callbackUrl }) {
   const clientId = settings.APPLE_CLIENT_ID;
   const key = readKey(settings.APPLE_PRIVATE_KEY);

@@ -1,6 +1,6 @@
 import { createOAuthClient } from './oauthClient.js';
 
-/** @returns {import('../index.js').Provider} */
+/** @returns {import('./index.js').Provider} */
 export function createGitHub({ settings, server, callbackUrl }) {
   const client = createOAuthClient({
     server,

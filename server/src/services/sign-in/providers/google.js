@@ -1,7 +1,7 @@
 import { createIdTokenVerifier } from './idTokens.js';
 import { createOAuthClient } from './oauthClient.js';
 
-/** @returns {import('../index.js').Provider} */
+/** @returns {import('./index.js').Provider} */
 export function createGoogle({ settings, server, callbackUrl }) {
   const client = createOAuthClient({
     server,

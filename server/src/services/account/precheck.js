@@ -26,7 +26,7 @@ function reasonToIgnore(event, known, usedDuelIds) {
  * already, and which name something that does not exist. The others get no `result` yet.
  * @returns {{event: object, result?: object}[]}
  */
-export function screenEvents(events, known) {
+export function precheckEvents(events, known) {
   const seen = new Map(Object.entries(known.events));
   const usedDuelIds = new Set(Object.keys(known.duels));
 

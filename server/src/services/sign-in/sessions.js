@@ -1,5 +1,4 @@
 import { emptyAccount } from '@laurel/rules';
-import { lockAccount } from '../db/accountReads.js';
 import {
   deleteAccountRows,
   deleteSession,
@@ -7,10 +6,11 @@ import {
   insertAccount,
   insertSession,
   renewSession,
-} from '../db/sessions.js';
-import { lockIdentity, saveIdentity } from '../db/signIn.js';
-import { recordOrRefuse } from './account/record.js';
-import { hashSecret, randomSecret } from './sign-in/secrets.js';
+} from '../../db/sessions.js';
+import { lockIdentity, saveIdentity } from '../../db/signIn.js';
+import { withAccountLock } from '../account/lock.js';
+import { recordInTransaction } from '../account/record.js';
+import { hashSecret, randomSecret } from './secrets.js';
 
 /** @returns {Promise<{uid: string, provider: string, name: ?string, sessionToken: string}>} */
 export async function openSession(db, { uid, provider, name = null }) {
@@ -23,7 +23,7 @@ async function createAccount(trx, provider, locale) {
   const uid = await insertAccount(trx, provider);
   // As an event, so that replaying the history gives the same settings.
   if (locale && locale !== emptyAccount().settings.locale) {
-    await recordOrRefuse(trx, uid, [{ type: 'settings', changes: { locale } }]);
+    await recordInTransaction(trx, uid, [{ type: 'settings', changes: { locale } }]);
   }
   return uid;
 }
@@ -58,9 +58,8 @@ export async function uidOfToken(db, token) {
 
 /** Revokes a token. An anonymous account goes with it, since nobody could reach it again. */
 export function closeSession(db, uid, token) {
-  return db.transaction(async (trx) => {
-    const account = await lockAccount(trx, uid);
-    if (account?.provider === 'anonymous') await deleteAccountRows(trx, uid);
+  return withAccountLock(db, uid, async (trx, { provider }) => {
+    if (provider === 'anonymous') await deleteAccountRows(trx, uid);
     else await deleteSession(trx, hashSecret(token));
   });
 }

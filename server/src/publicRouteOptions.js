@@ -1,5 +1,5 @@
 /** For routes that let anyone create rows: no session, and a tighter limit per address. */
-export function openToAnyone(settings) {
+export function createPublicRouteOptions(settings) {
   const rateLimit = { max: settings.SIGN_INS_PER_MINUTE, keyGenerator: ({ ip }) => ip };
   return {
     config: { public: true, rateLimit },
@@ -7,8 +7,5 @@ export function openToAnyone(settings) {
     helmet: { crossOriginOpenerPolicy: false },
     // A link preview's HEAD request must not spend a single-use secret.
     exposeHeadRoute: false,
-    async onSend(_request, reply) {
-      reply.header('cache-control', 'no-store');
-    },
   };
 }

@@ -1,9 +1,9 @@
-import { SettingsError } from '../../settings.js';
-import { createApple } from './providers/apple.js';
-import { PROVIDER_ENDPOINTS } from './providers/endpoints.js';
-import { createGitHub } from './providers/github.js';
-import { createGoogle } from './providers/google.js';
-import { PROVIDER_SETTINGS } from './settings.js';
+import { SettingsError } from '../../../settings.js';
+import { PROVIDER_SETTINGS } from '../settings.js';
+import { createApple } from './apple.js';
+import { PROVIDER_ENDPOINTS } from './endpoints.js';
+import { createGitHub } from './github.js';
+import { createGoogle } from './google.js';
 
 /**
  * @typedef {{state: string, nonce: string, verifier: string}} Attempt One trip to a provider.
@@ -26,8 +26,9 @@ export function createProviders({ settings, endpoints = PROVIDER_ENDPOINTS }) {
     if (!needed.some((setting) => settings[setting])) continue;
 
     const missing = [...needed, 'PUBLIC_URL'].filter((setting) => !settings[setting]);
-    if (missing.length > 0)
+    if (missing.length > 0) {
       throw new SettingsError(`To offer ${name} sign-in, set ${missing.join(', ')}.`);
+    }
 
     const callbackUrl = `${settings.PUBLIC_URL.replace(/\/$/, '')}/auth/${name}/callback`;
     providers.set(name, FACTORIES[name]({ settings, server: endpoints[name], callbackUrl }));

@@ -1,0 +1,21 @@
+import AjvCompiler from '@fastify/ajv-compiler';
+import plugin from 'fastify-plugin';
+
+const hasBody = (headers) => headers['content-length'] > 0 || 'transfer-encoding' in headers;
+const createCompiler = (customOptions) => AjvCompiler()({}, { customOptions });
+
+/** Configures how requests are parsed and validated against their routes' schemas. */
+export const validation = plugin(async (app) => {
+  // URL parameters are strings and need type coercion. In JSON, coercion would turn `true` into 1.
+  const compileUrlSchema = createCompiler({});
+  const compileBodySchema = createCompiler({ coerceTypes: false, discriminator: true });
+  app.setValidatorCompiler((route) =>
+    route.httpPart === 'body' ? compileBodySchema(route) : compileUrlSchema(route),
+  );
+
+  app.removeContentTypeParser('text/plain');
+  // Many clients set Content-Type on every request, and Fastify rejects it without a body.
+  app.addHook('onRequest', async ({ raw: { headers } }) => {
+    if (!hasBody(headers)) delete headers['content-type'];
+  });
+});
