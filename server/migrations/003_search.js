@@ -26,7 +26,11 @@ export async function up(db) {
       as 'select array(select overlay(word placing '''' from at for 1)
                        from generate_series(1, length(word) + 1) at)';
 
-    create table search_words (word text collate "C" primary key);
+    -- The low fillfactor lets a count be updated in place, without touching the indexes.
+    create table search_words (
+      word text collate "C" primary key,
+      uses integer not null
+    ) with (fillfactor = 60);
     create index on search_words using gin (search_word_variants(word));
   `);
 }
