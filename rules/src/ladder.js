@@ -19,30 +19,41 @@ export function isEstablished(entry) {
 }
 
 /**
- * The games that one game is placed among, best first. Newcomers stand in only in a list too young
+ * The games that one game is placed among, unsorted. Newcomers stand in only in a list too young
  * to have two established games.
  * @param {Entry[]} games The collection.
  * @param {number} [gameId] The game being placed.
  * @returns {Entry[]}
  */
-export function ladderFor(games, gameId) {
-  const others = games.filter((entry) => entry.gameId !== gameId).sort(byElo);
+export function selectLadderEntries(games, gameId) {
+  const others = games.filter((entry) => entry.gameId !== gameId);
   const established = others.filter(isEstablished);
   if (established.length >= DUELS_TO_RANK) return established;
   const listed = others.filter((entry) => entry.state !== 'pending');
-  return listed.length > 0 ? listed : others.slice(0, 1);
+  return listed.length > 0 ? listed : others.sort(byElo).slice(0, 1);
+}
+
+/** `selectLadderEntries`, best first. */
+export function ladderFor(games, gameId) {
+  return selectLadderEntries(games, gameId).sort(byElo);
+}
+
+/** The index that `entry` has in `ladder` once that is sorted. */
+export function countEntriesAbove(ladder, entry) {
+  return ladder.filter((other) => byElo(other, entry) < 0).length;
 }
 
 /**
- * @param {Entry[]} ladder
+ * @param {Entry[]} ladder In any order.
  * @param {Match[]} duels Those against a game that is not on the ladder are left out.
  * @returns {Range}
  */
 export function openRange(ladder, duels) {
   const range = { first: 0, last: ladder.length };
   for (const { opponentId, won } of duels) {
-    const rung = ladder.findIndex((entry) => entry.gameId === opponentId);
-    if (rung === -1) continue;
+    const opponent = ladder.find((entry) => entry.gameId === opponentId);
+    if (!opponent) continue;
+    const rung = countEntriesAbove(ladder, opponent);
     if (won) range.last = Math.min(range.last, rung);
     else range.first = Math.max(range.first, rung + 1);
   }

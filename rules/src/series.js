@@ -1,7 +1,7 @@
 import { eloChange, START_ELO } from './elo.js';
-import { halvingOrder, ladderFor, openRange, veteransFirst } from './ladder.js';
+import { countEntriesAbove, halvingOrder, ladderFor, openRange, veteransFirst } from './ladder.js';
 import { SERIES_MATCHES } from './limits.js';
-import { byElo, DUELS_TO_RANK } from './order.js';
+import { DUELS_TO_RANK } from './order.js';
 import { isNearTie, timesMet } from './wins.js';
 
 /** Halving a long list never reaches its ends, so an unbroken run plays its last match for one. */
@@ -78,5 +78,5 @@ export function nextMatch(account, series) {
 /** Where a game will stand once the settling games are ranked too, counted from 1. */
 export function settledPlaceOf(entries, gameId) {
   const ladder = ladderFor(Object.values(entries), gameId);
-  return ladder.filter((entry) => byElo(entry, entries[gameId]) < 0).length + 1;
+  return countEntriesAbove(ladder, entries[gameId]) + 1;
 }

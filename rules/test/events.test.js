@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { applyEvents, LIMITS, recordOf, UNDO_DEPTH } from '../index.js';
+import { applyEvents, emptyAccount, LIMITS, recordOf, UNDO_DEPTH } from '../index.js';
 import { anyAnswers, anyCollection, between, forAll, playerOf } from './support/properties.js';
 import { onboardedPlayer } from './support/scenes.js';
 
@@ -61,6 +61,29 @@ test('an event that can no longer apply is acknowledged with its reason and chan
     assert.deepEqual(results, [{ id: 'late', status: 'ignored', reason, answers: [] }]);
     assert.deepEqual(account, player.account);
   }
+});
+
+test('a batch gives the same account as its events applied one at a time', () => {
+  const anyGameId = between(1, 6);
+  const anyAction = fc.oneof(
+    anyGameId.map((gameId) => ({ type: 'add', gameIds: [gameId], source: 'onboarding' })),
+    anyGameId.map((gameId) => ({ type: 'remove', gameId })),
+    between(0, 39).map((duelId) => ({ type: 'undo', duelId })),
+    {
+      weight: 4,
+      arbitrary: fc
+        .tuple(anyGameId, anyGameId)
+        .map(([aId, bId]) => ({ type: 'duel', aId, bId, winnerId: aId, newIds: [aId, bId] })),
+    },
+  );
+  forAll([fc.array(anyAction, { minLength: 40, maxLength: 40 })], (actions) => {
+    const events = actions.map((action, id) => ({ id, ...action }));
+    const expected = events.reduce(
+      (account, event) => applyEvents(account, [event]).account,
+      emptyAccount(),
+    );
+    assert.deepEqual(applyEvents(emptyAccount(), events).account, expected);
+  });
 });
 
 test('playing never changes the account that it started from', () => {

@@ -136,7 +136,7 @@ test('a game lands 16 past an end, and not at all if it is there or its answers 
   const landing = (elo, ...outcomes) => {
     const games = [1400, 1300, elo].map((elo, gameId) => ({ gameId, elo, serial: gameId }));
     const duels = outcomes.map((won, opponentId) => ({ opponentId, won }));
-    return landingElo({ before: { ...games }, after: { ...games }, gameId: 2, duels });
+    return landingElo({ before: games, after: games, gameId: 2, duels });
   };
   assert.equal(landing(1450, false, false), 1284);
   assert.equal(landing(1390, true, true), 1416);

@@ -47,9 +47,8 @@ export function playDuel(draft, { id, aId, bId, winnerId, origin }) {
 
 /** Moves a game to the place that its series found, as part of the series' last answer. */
 export function land(draft, answer, { before, gameId, duels }) {
-  const after = draft.account.entries;
-  const elo = landingElo({ before, after, gameId, duels });
+  const elo = landingElo({ before, after: draft.listEntries(), gameId, duels });
   if (elo === null) return;
-  answer.shifts = { ...answer.shifts, [gameId]: roundElo(elo - after[gameId].elo) };
+  answer.shifts = { ...answer.shifts, [gameId]: roundElo(elo - draft.account.entries[gameId].elo) };
   draft.updateEntry(gameId, { elo });
 }

@@ -1,5 +1,4 @@
 import { START_ELO } from '../elo.js';
-import { measuredCount, rankingOf } from '../order.js';
 import { recordOf, timesBeaten } from '../wins.js';
 
 const SEED_STEP = 10;
@@ -11,8 +10,8 @@ export function add(draft, { gameIds, source, at }) {
   if (newIds.length === 0) return { ignored: 'already_owned' };
   if (!draft.hasRoomFor(newIds.length)) return { ignored: 'collection_full' };
 
-  if (source === 'onboarding' && measuredCount(entries) === 0) {
-    const tapped = rankingOf(entries);
+  if (source === 'onboarding' && draft.listEntries().every(({ duels }) => duels === 0)) {
+    const tapped = draft.listEntries().filter(({ state }) => state === 'settling');
     const first = Math.min(START_ELO, ...tapped.map(({ elo }) => elo - SEED_STEP));
     newIds.forEach((gameId, tap) =>
       draft.addEntry({ gameId, source, addedAt: at, elo: first - SEED_STEP * tap }),
@@ -36,7 +35,7 @@ export function remove(draft, { gameId }) {
   beat.forEach((loserId) => forget(gameId, loserId));
   lostTo.forEach((winnerId) => forget(winnerId, gameId));
 
-  delete draft.edit('entries')[gameId];
+  draft.deleteEntry(gameId);
   account.undoable = account.undoable.filter(({ aId, bId }) => aId !== gameId && bId !== gameId);
   return {};
 }

@@ -12,6 +12,7 @@ export class Draft {
   constructor(original) {
     this.original = original;
     this.account = { ...original };
+    this.entryIndex = null;
   }
 
   edit(part) {
@@ -19,22 +20,44 @@ export class Draft {
     return this.account[part];
   }
 
+  /** Enumerating an object with thousands of integer keys is slow, so a draft does it only once. */
+  getEntryIndex() {
+    this.entryIndex ??= new Map(
+      Object.values(this.account.entries).map((entry) => [entry.gameId, entry]),
+    );
+    return this.entryIndex;
+  }
+
+  /** The current entries in no particular order. Later edits do not change the returned array. */
+  listEntries() {
+    return Array.from(this.getEntryIndex().values());
+  }
+
   hasRoomFor(newGames) {
-    return newGames === 0 || Object.keys(this.account.entries).length + newGames <= LIMITS.games;
+    return newGames === 0 || this.getEntryIndex().size + newGames <= LIMITS.games;
+  }
+
+  setEntry(entry) {
+    this.edit('entries')[entry.gameId] = entry;
+    this.entryIndex?.set(entry.gameId, entry);
+  }
+
+  deleteEntry(gameId) {
+    delete this.edit('entries')[gameId];
+    this.entryIndex?.delete(gameId);
   }
 
   addEntry({ gameId, source, addedAt, recId = null, elo = START_ELO }) {
     const serial = this.account.addedCount++;
     const state = stateOf({ duels: 0, source });
     const opening = state === 'pending' ? [] : null;
-    const entry = { gameId, elo, duels: 0, state, serial, addedAt, source, recId, opening };
-    this.edit('entries')[gameId] = entry;
+    this.setEntry({ gameId, elo, duels: 0, state, serial, addedAt, source, recId, opening });
   }
 
   updateEntry(gameId, changes) {
     const entry = { ...this.account.entries[gameId], ...changes };
     entry.state = stateOf(entry);
-    this.edit('entries')[gameId] = entry;
+    this.setEntry(entry);
   }
 
   addWins(winnerId, loserId, step) {

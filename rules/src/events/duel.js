@@ -17,7 +17,7 @@ export function duel(draft, event) {
   joinedIds.forEach((gameId) => draft.addEntry({ gameId, source: 'duelPool', addedAt: at }));
 
   const landing = [aId, bId].map((gameId) => draft.account.entries[gameId]).filter(landsNextDuel);
-  const before = landing.length > 0 && { ...draft.account.entries };
+  const before = landing.length > 0 && draft.listEntries();
   const answer = playDuel(draft, event);
   if (joinedIds.length > 0) answer.joinedIds = joinedIds;
 

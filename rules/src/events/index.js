@@ -38,6 +38,27 @@ export { landsNextDuel } from './duel.js';
 const HANDLERS = { ...collection, ...lists, duel, series, undo };
 
 /**
+ * `applyEvents` one event at a time, for a caller that must yield between them. Each part of
+ * `account` is copied at most once, however many events follow.
+ * @param {import('../account.js').Account} account
+ * @returns {{applyEvent: (event: Event) => Result, getAccount: () => import('../account.js').Account}}
+ */
+export function createEventApplier(account) {
+  const draft = new Draft(account);
+
+  function applyEvent(event) {
+    const { ignored, answers = [] } = HANDLERS[event.type](draft, event);
+    if (ignored) return { id: event.id, status: 'ignored', reason: ignored, answers };
+    if (answers.length > 0) {
+      draft.account.undoable = [...draft.account.undoable, ...answers].slice(-UNDO_DEPTH);
+    }
+    return { id: event.id, status: 'applied', answers };
+  }
+
+  return { applyEvent, getAccount: () => draft.account };
+}
+
+/**
  * Applies events in order. Phone and server both call this, so they reach the same account, and
  * replaying a whole history from `emptyAccount()` gives the stored one.
  * @param {import('../account.js').Account} account
@@ -45,14 +66,7 @@ const HANDLERS = { ...collection, ...lists, duel, series, undo };
  * @returns {{account: import('../account.js').Account, results: Result[]}}
  */
 export function applyEvents(account, events) {
-  const draft = new Draft(account);
-  const results = events.map((event) => {
-    const { ignored, answers = [] } = HANDLERS[event.type](draft, event);
-    if (ignored) return { id: event.id, status: 'ignored', reason: ignored, answers };
-    if (answers.length > 0) {
-      draft.account.undoable = [...draft.account.undoable, ...answers].slice(-UNDO_DEPTH);
-    }
-    return { id: event.id, status: 'applied', answers };
-  });
-  return { account: draft.account, results };
+  const applier = createEventApplier(account);
+  const results = events.map(applier.applyEvent);
+  return { account: applier.getAccount(), results };
 }

@@ -34,9 +34,12 @@ export function series(draft, event) {
   const played = finished && (kind === 'placement' || source === 'waiting' || recId);
   const restore = played ? markPlayed(draft, event) : {};
 
-  const before = { ...draft.account.entries };
+  const before = draft.listEntries();
+  const entryBefore = draft.account.entries[gameId];
   // Another phone may have removed an opponent meanwhile.
-  const duels = event.duels.filter(({ opponentId }) => opponentId !== gameId && before[opponentId]);
+  const duels = event.duels.filter(
+    ({ opponentId }) => opponentId !== gameId && draft.account.entries[opponentId],
+  );
   const answers = duels.map(({ id, opponentId, won }) => {
     const winnerId = won ? gameId : opponentId;
     return playDuel(draft, { id, aId: gameId, bId: opponentId, winnerId, origin: kind });
@@ -46,9 +49,9 @@ export function series(draft, event) {
   Object.assign(answers[0], restore, joins && { joinedIds: [gameId] });
   if (finished) {
     land(draft, answers.at(-1), { before, gameId, duels });
-  } else if (landsNextDuel(before[gameId])) {
+  } else if (landsNextDuel(entryBefore)) {
     // The re-rank was left, but it gave a newcomer its second duel, which ends its own series.
-    land(draft, answers.at(-1), { before, gameId, duels: [...before[gameId].opening, ...duels] });
+    land(draft, answers.at(-1), { before, gameId, duels: [...entryBefore.opening, ...duels] });
   }
   return { answers };
 }

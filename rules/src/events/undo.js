@@ -11,7 +11,7 @@ export function undo(draft, { duelId }) {
     const { elo, duels } = account.entries[gameId];
     const change = gameId === answer.winnerId ? answer.change : -answer.change;
     if (duels === 1 && answer.joinedIds?.includes(gameId)) {
-      delete draft.edit('entries')[gameId];
+      draft.deleteEntry(gameId);
     } else {
       draft.updateEntry(gameId, {
         elo: roundElo(elo - change - (answer.shifts?.[gameId] ?? 0)),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { applyEvents, LIMITS } from '@laurel/rules';
+import { createEventApplier, LIMITS } from '@laurel/rules';
 import { lockAccount } from '../../db/accountReads.js';
 import { writeAccountChanges } from '../../db/accountWrites.js';
 import { Refusal } from '../../refusal.js';
@@ -10,7 +10,7 @@ import { loadForEvents } from './load.js';
 import { withAccountLock } from './lock.js';
 import { canonical, precheckEvents } from './precheck.js';
 
-// A landing sorts the whole list, so the event loop is released after this many events.
+// A landing scans the whole list, so the event loop is released after this many events.
 const EVENTS_PER_TICK = 20;
 
 const REFUSALS = {
@@ -21,15 +21,13 @@ const REFUSALS = {
 };
 
 async function applyInBatches(before, events) {
-  let after = before;
+  const { applyEvent, getAccount } = createEventApplier(before);
   const results = [];
   for (const batch of splitIntoBatches(events, EVENTS_PER_TICK)) {
     if (results.length > 0) await yieldToEventLoop();
-    const applied = applyEvents(after, batch);
-    after = applied.account;
-    results.push(...applied.results);
+    results.push(...batch.map(applyEvent));
   }
-  return { after, results };
+  return { after: getAccount(), results };
 }
 
 async function record(trx, uid, head, rawEvents) {
