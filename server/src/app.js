@@ -8,6 +8,7 @@ import { errors, replyWithProblem } from './plugins/errors.js';
 import { openApi } from './plugins/openApi.js';
 import { rateLimits } from './plugins/rateLimits.js';
 import { session } from './plugins/session.js';
+import { unreadBodies } from './plugins/unreadBodies.js';
 import { validation } from './plugins/validation.js';
 
 const ROUTES = fileURLToPath(new URL('routes', import.meta.url));
@@ -22,6 +23,7 @@ export async function buildApp({ log, ...services }) {
   });
 
   await app.register(errors);
+  await app.register(unreadBodies);
   await app.register(validation);
   await app.register(draining);
   await app.register(helmet);

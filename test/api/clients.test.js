@@ -43,6 +43,32 @@ test('a value of the wrong type is refused, not coerced', async () => {
   assert.equal((await player.get('/me')).body.revision, 0);
 });
 
+test('a validation error names the field and the expected value', async () => {
+  const player = await newPlayer(stack);
+  const responses = [
+    await player.post('/waiting', { gameId: 1, id: 'abc' }),
+    await player.post('/waiting', { gameId: 1, addedAt: '2027-01-04T19:00:00' }),
+    await player.put('/me', { locale: 'es' }),
+  ];
+  assert.deepEqual(
+    responses.map(({ body }) => body.message),
+    [
+      'body/id must be a UUID',
+      'body/addedAt must be an ISO 8601 time with a zone, such as 2027-01-04T19:00:00Z',
+      'body/locale must be en or es-ES',
+    ],
+  );
+});
+
+test('a client that is still uploading an oversized body receives the 413', async () => {
+  const player = await newPlayer(stack);
+  const body = Buffer.alloc(12 * 2 ** 20, ' ');
+  for (const path of ['/import/preview', '/events']) {
+    const response = await sendRequest(player, 'POST', path, { type: 'application/json', body });
+    assert.deepEqual([response.status, (await response.json()).code], [413, 'too_large'], path);
+  }
+});
+
 test('PUT /me accepts a modified GET /me response', async () => {
   const player = await newPlayer(stack);
   const { body: me } = await player.get('/me');

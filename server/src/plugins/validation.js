@@ -2,7 +2,16 @@ import AjvCompiler from '@fastify/ajv-compiler';
 import plugin from 'fastify-plugin';
 
 const hasBody = (headers) => headers['content-length'] > 0 || 'transfer-encoding' in headers;
-const createCompiler = (customOptions) => AjvCompiler()({}, { customOptions });
+// `verbose` gives each error its `parentSchema`.
+const createCompiler = (options) =>
+  AjvCompiler()({}, { customOptions: { verbose: true, ...options } });
+
+/** Names the expected value, where Ajv would print a regular expression or omit an enum's values. */
+function formatSchemaErrors([{ instancePath, keyword, message, parentSchema }], httpPart) {
+  const { description, enum: values } = parentSchema;
+  const expected = { pattern: description, enum: values?.join(' or ') }[keyword];
+  return new Error(`${httpPart}${instancePath} ${expected ? `must be ${expected}` : message}`);
+}
 
 /** Configures how requests are parsed and validated against their routes' schemas. */
 export const validation = plugin(async (app) => {
@@ -12,6 +21,7 @@ export const validation = plugin(async (app) => {
   app.setValidatorCompiler((route) =>
     route.httpPart === 'body' ? compileBodySchema(route) : compileUrlSchema(route),
   );
+  app.setSchemaErrorFormatter(formatSchemaErrors);
 
   app.removeContentTypeParser('text/plain');
   // Many clients set Content-Type on every request, and Fastify rejects it without a body.
