@@ -49,3 +49,12 @@ test('a plus sign is part of a title', () => {
   assert.equal(choose({ title: 'N' }, [2015, 5, 'N++']), null);
   assert.equal(choose({ title: 'N+' }, [2015, 5, 'N++'], [2008, 4, 'N+']), 1);
 });
+
+test('between obscure games that differ in their numerals, only the year decides', () => {
+  const hits = [
+    [1999, 0.3],
+    [2025, 0.5, 'Hades II', 'numeral'],
+  ];
+  assert.equal(choose({ title: 'Hades 2' }, ...hits), null);
+  assert.equal(choose({ title: 'Hades 2', year: 2025 }, ...hits), 1);
+});

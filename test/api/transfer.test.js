@@ -19,6 +19,9 @@ const games = [
   ['@Home; "Away"', 2020],
   ['Starfall', 1989, 0],
   ['Starfall: Heirs of the Sun', 2015, 5000],
+  ['Castle of the Endless Night II', 1998, 60],
+  ['Castle of the Endless Light II', 2021, 0],
+  ['Castle of the Endless Night III', 2001, 0],
 ].map(([name, year, votes = 400], at) => ({
   id: at + 1,
   name,
@@ -62,6 +65,17 @@ test("a famous game's short name is not taken for an obscure namesake", async ()
   assert.deepEqual(outcomes(body), [[11, 10], 10]);
 });
 
+test("a typo that spells an obscure game's title is left to confirm, unless a year decides", async () => {
+  const title = 'Castle of the Endless Light II';
+  const { body } = await preview(`${title}\n${title} (2021)`);
+  assert.deepEqual(outcomes(body), [[13, 12], 13]);
+});
+
+test("an obscure sequel's numeral is not taken for a typo", async () => {
+  const { body } = await preview('Castle of the Endless Night III');
+  assert.deepEqual(outcomes(body), [14]);
+});
+
 test('an IGDB id comes first, and an unknown one falls back to the title', async () => {
   const { body } = await preview('Title,IGDB ID\nPresa,3\n,2\nŌkami,777');
   assert.deepEqual(outcomes(body), [3, 2, 1]);
@@ -90,14 +104,8 @@ test('an unreadable or oversized file is refused with its cause', async () => {
   assert.deepEqual(await refusalOf('Title,Year\n"Prey,2006'), [422, 'broken_quotes', 2]);
   const tooLong = 'Prey\n'.repeat(LIMITS.importRows + 1);
   assert.deepEqual(await refusalOf(tooLong), [413, 'too_many_rows', undefined]);
-
-  const tooLarge = await stack.app.inject({
-    method: 'POST',
-    url: '/import/preview',
-    headers: { authorization: `Bearer ${(await newPlayer(stack)).sessionToken}` },
-    payload: Buffer.alloc(LIMITS.importBytes + 1, 'a'),
-  });
-  assert.deepEqual([tooLarge.statusCode, tooLarge.json().code], [413, 'too_large']);
+  const tooLarge = Buffer.alloc(LIMITS.importBytes + 1, 'a');
+  assert.deepEqual(await refusalOf(tooLarge), [413, 'too_large', undefined]);
   assert.equal((await previewImport(stack, {}, 'Prey')).status, 401);
 });
 

@@ -108,6 +108,15 @@ export function findNamesByKeys(db, keys) {
     .orderByRaw('prominence desc, game_id');
 }
 
+/** The main names of the rated games with at least `minProminence`, the best known first. */
+export function findProminentTitles(db, minProminence) {
+  return db('search_names_rated')
+    .select('game_id as gameId', 'name', 'key')
+    .where({ position: 0 })
+    .where('prominence', '>=', minProminence)
+    .orderByRaw('prominence desc, game_id');
+}
+
 /** @returns {Promise<Map<number, object>>} the games by id, without those since hidden */
 export async function findVisibleGames(db, ids) {
   const sql = `select ${GAME_COLUMNS.join()} from games where id = any(?) and not hidden`;

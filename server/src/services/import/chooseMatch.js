@@ -42,16 +42,20 @@ export function chooseMatch(row, hits) {
   const [best, ...rivals] = ordered.filter(
     (hit) => yearsApart(row, hit) <= YEAR_SLACK && isSpeltAlike(row, hit),
   );
+  // Between obscure games only the year decides: "Hades 2" is as likely to mean "Hades II".
+  const isClearlyCloser = (rival) =>
+    best.prominence < OBSCURE
+      ? yearsApart(row, best) < yearsApart(row, rival)
+      : closer(best, rival) < 0;
   const beats = (rival) =>
-    closer(best, rival) < 0
-      ? !leads(rival, best)
-      : leads(best, rival) && rival.prominence < OBSCURE;
+    isClearlyCloser(rival) ? !leads(rival, best) : leads(best, rival) && rival.prominence < OBSCURE;
 
   const identified = hits.find(({ game }) => game.id === row.trackerId);
   const chosen = identified ?? (rivals.every(beats) ? best : undefined);
+  const areAllObscure = hits.length > 0 && hits.every(({ prominence }) => prominence < OBSCURE);
   return {
     match: chosen?.game ?? null,
-    isWeak: !identified && !row.year && hits.every(({ prominence }) => prominence < OBSCURE),
+    isWeak: !identified && !row.year && areAllObscure,
     candidates: ordered.filter((hit) => hit !== chosen).map(({ game }) => game),
   };
 }

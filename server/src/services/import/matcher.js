@@ -27,28 +27,42 @@ export function createMatcher({ db, search }) {
     return games.length === 0 && shorter !== title ? findSimilar(shorter) : games;
   }
 
-  async function matchByTitle(row, hits) {
-    if (hits.length === 0) return { match: null, candidates: await suggest(row) };
-    const { match, isWeak, candidates } = chooseMatch(row, hits);
-    if (isWeak) {
-      // A little-known game is called just "Zelda", but it is seldom the one meant.
-      const similar = await findSimilar(row.title);
-      const isOutranked = similar.length > 0 && hits.every(({ game }) => game.id !== similar[0].id);
-      if (isOutranked) return { match: null, candidates: similar };
-    }
-    return { match, candidates: candidates.slice(0, MOST_CANDIDATES) };
+  /** A weak match stands only if no better-known game could be meant. */
+  async function verifyWeakMatch({ row, match, candidates }, typoNeighbors) {
+    const namesakes = match ? [match, ...candidates] : candidates;
+    const isNamesake = ({ id }) => namesakes.some((game) => game.id === id);
+    // A little-known game is called just "Zelda", but it is seldom the one meant.
+    const similar = await findSimilar(row.title);
+    if (similar.length > 0 && !isNamesake(similar[0])) return { match: null, candidates: similar };
+
+    const rivals = typoNeighbors.filter((game) => !isNamesake(game));
+    if (rivals.length === 0) return { match, candidates };
+    return { match: null, candidates: namesakes.toSpliced(1, 0, ...rivals) };
   }
 
   async function matchBatch(rows) {
     const identified = await findGames(db, rows.map((row) => row.igdbId).filter(Boolean));
     const hits = await search.findByTitles(rows.map((row) => row.title));
-
-    async function matchRow(row, at) {
+    const choices = rows.map((row, index) => {
       const byId = identified.find((game) => game.id === row.igdbId);
-      if (byId) return { ...row, title: row.title || byId.name, match: byId, candidates: [] };
-      return { ...row, ...(await matchByTitle(row, hits[at])) };
+      if (!byId) return { row, ...chooseMatch(row, hits[index]) };
+      return { row: { ...row, title: row.title || byId.name }, match: byId, candidates: [] };
+    });
+    const weakChoices = choices.filter(({ isWeak }) => isWeak);
+    const typoNeighbors = await search.findTypoNeighbors(weakChoices.map(({ row }) => row.title));
+
+    async function resolveChoice(choice) {
+      if (choice.isWeak) return verifyWeakMatch(choice, typoNeighbors[weakChoices.indexOf(choice)]);
+      if (choice.match || choice.candidates.length > 0) return choice;
+      return { match: null, candidates: await suggest(choice.row) };
     }
-    return Promise.all(rows.map(matchRow));
+
+    return Promise.all(
+      choices.map(async (choice) => {
+        const { match, candidates } = await resolveChoice(choice);
+        return { ...choice.row, match, candidates: candidates.slice(0, MOST_CANDIDATES) };
+      }),
+    );
   }
 
   /**

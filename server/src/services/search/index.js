@@ -2,6 +2,7 @@ import { addWordUses, findVisibleGames, replaceNames, settleIndexes } from '../.
 import { findByTitles } from './exactTitles.js';
 import { changesInUse, nameRowsOf } from './indexing.js';
 import { findGameIds } from './passes.js';
+import { findTypoNeighbors } from './typoNeighbors.js';
 
 const PAGE_SIZE = 20;
 
@@ -29,5 +30,6 @@ export function createSearch({ db }) {
     },
 
     findByTitles: (titles) => findByTitles(db, titles),
+    findTypoNeighbors: (titles) => findTypoNeighbors(db, titles),
   };
 }
