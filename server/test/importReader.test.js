@@ -50,6 +50,8 @@ const WAYS_TO_SAVE = {
   'a shouted header': (rows) => withHeader(rows, (name) => name.toUpperCase()),
   'spaces around quoted cells': (rows) => Papa.unparse(rows, { delimiter: ' , ', quotes: true }),
   'empty rows': (rows) => Papa.unparse(rows.flatMap((row) => [[], padded([], rows), row])),
+  'a delimiter after each data row': ([header, ...rows]) =>
+    Papa.unparse([header, ...rows.map((row) => [...row, ''])]),
   'an empty first column': (rows) => Papa.unparse(rows.map((row) => ['', ...row])),
   'a heading that is a column name': (rows) => `Games\n\n${Papa.unparse(rows)}`,
   'a padded heading': (rows) => Papa.unparse([padded(['Name:', 'Ana'], rows), ...rows]),
@@ -73,6 +75,7 @@ test('numbers and bullets come off a pasted list', () => {
     ['#1 ', '#2: '],
     ['1.º ', '2º '],
     ['1 - ', '2 - '],
+    ['1-', '2-'],
     ['10 ', '9 '],
     ['1\t', '2\t'],
     ['- ', '* '],
@@ -96,12 +99,30 @@ test('titles that only look like markers or cells stay whole', () => {
     'Steins;Gate',
     'Papers, Please',
     'Warhammer 40,000: Dawn of War',
+    'Game, Set and Match',
     'Cyberpunk 2077',
     'Game',
   ];
   assert.deepEqual(column(titles.join('\n'), 'title'), titles);
   assert.deepEqual(column(['Title', ...titles].join('\n'), 'title'), titles);
   assert.deepEqual(column('Juego\n"Papers, Please"', 'title'), ['Papers, Please']);
+});
+
+test('neighbouring titles that start with consecutive numbers stay whole', () => {
+  const lists = [
+    ['7 Days to Die', '8 Eyes', '9 Monkeys of Shaolin', 'Abzû', 'Braid', 'Celeste'],
+    ['1943: The Battle of Midway', '1944: The Loop Master'],
+  ];
+  for (const titles of lists) assert.deepEqual(column(titles.join('\n'), 'title'), titles);
+});
+
+test('each section of a list can have its own kind of marker', () => {
+  const list = '1 - Hades\n2 - 7 Days to Die\nBacklog:\n- Braid\n- Celeste\n- Inside';
+  assert.deepEqual(column(list, 'title'), ['Hades', '7 Days to Die', 'Braid', 'Celeste', 'Inside']);
+});
+
+test('valid UTF-8 is read even if a note holds U+FFFD', () => {
+  assert.deepEqual(column('Title,Notes\nŌkami,caf\uFFFD', 'title'), ['Ōkami']);
 });
 
 test('the year is read from a date in any order, and left unknown when it is not there', () => {
@@ -134,6 +155,8 @@ test('a file that cannot be read is refused with its cause', () => {
     ['media_type,status\ngame,Completed', { code: 'no_title_column' }],
     ['Title,Year\nHades,2020\n"Celeste,2018\nInside,2016', { code: 'broken_quotes', row: 3 }],
     ['Title,Year\n\nPapers, Please,2013', { code: 'extra_cells', row: 3 }],
+    ['Title,Year,Notes\nPapers, Please,2013,', { code: 'extra_cells', row: 2 }],
+    ['Hades;PC\nCeleste;Switch\nInside;PC\nFez;Xbox', { code: 'no_title_column' }],
     ['Hades\n'.repeat(5001), { code: 'too_many_rows', statusCode: 413 }],
     [`Title,Year\n${'Hades,2020\n'.repeat(5001)}`, { code: 'too_many_rows' }],
   ];

@@ -6,6 +6,7 @@ export const roleOf = vocabulary({
   game: 'game, games, video game, video games, juego, juegos, videojuego, videojuegos',
   name: 'name, nombre',
   release: `release date, release year, released, release, first release date, year released,
+    year of release, date released, año de publicación, fecha de publicación,
     lanzamiento, fecha de lanzamiento, año de lanzamiento, fecha de salida, año de salida`,
   year: 'year, año',
   igdbId: 'igdb id, igdb, id igdb, id de igdb',

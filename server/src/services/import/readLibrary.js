@@ -1,4 +1,5 @@
-import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { isUtf8 } from 'node:buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { readList } from './readList.js';
 import { findHeader, readTable } from './readTable.js';
 import { Unreadable } from './unreadable.js';
@@ -8,12 +9,12 @@ const MOST_LINES = 100_000;
 const MARKDOWN_FENCE = /^```.*/gm;
 const OTHER_DOCUMENT = /^\s*(\{\s*"|\[\s*[{"]|<[?!]|<html|\{\\rtf|%PDF)/i;
 
-function decode(bytes) {
-  try {
-    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Unreadable(bytes.includes(0) ? 'not_text' : 'not_utf8');
-  }
+function decodeText(bytes) {
+  // The Encoding Standard's "decode": UTF-8 unless a byte-order mark says UTF-16.
+  const text = legacyHookDecode(bytes);
+  if (text.includes('\0')) throw new Unreadable('not_text');
+  if (text.includes('\uFFFD') && !isUtf8(bytes)) throw new Unreadable('not_utf8');
+  return text;
 }
 
 /**
@@ -24,13 +25,12 @@ function decode(bytes) {
  * @throws {Unreadable}
  */
 export function readLibrary(bytes) {
-  const lines = decode(bytes)
+  const lines = decodeText(bytes)
     .replace(MARKDOWN_FENCE, '')
     .trimEnd()
     .split(/\r\n?|\n/, MOST_LINES);
   if (lines.length === MOST_LINES) throw new Unreadable('too_many_rows');
   const text = lines.join('\n');
-  if (text.includes('\0')) throw new Unreadable('not_text');
   if (OTHER_DOCUMENT.test(text)) throw new Unreadable('not_csv');
 
   const header = findHeader(text);

@@ -8,6 +8,8 @@ export const shelfOfStatus = vocabulary({
     completado, completados, terminado, terminados, acabado, pasado, abandonado, en pausa`,
   waiting: `backlog, in backlog, wish list, wishlisted, waiting, waiting list, unplayed,
     not played, never played, not started, none, planning, planned, plan to play, want to play,
+    not yet played, not played yet, next up, up next, to do, to buy, want, wish,
+    por empezar, por comprar, lo quiero, planeado,
     to play, wanted, pending, pendiente, pendientes, por jugar, sin jugar, no jugado, sin empezar,
     quiero jugar, deseado, deseados, lista de deseos, en espera, lista de espera`,
 });

@@ -3,7 +3,8 @@ import { Refusal } from '../../refusal.js';
 
 const MESSAGES = {
   no_titles: () => 'There are no game titles in this file.',
-  not_text: () => 'This is a workbook or another binary file, not text. Save it as CSV UTF-8.',
+  not_text: () =>
+    'This is a workbook, another binary file or UTF-16 without a byte-order mark. Save it as CSV UTF-8.',
   not_utf8: () =>
     "This file's encoding is not UTF-8, so accents would be lost. Save it as CSV UTF-8.",
   not_csv: () => 'This is JSON, XML or another document. Import a CSV or a list of titles.',
