@@ -38,7 +38,11 @@ const MEANT = {
     xiii: 'XIII',
     'mega man x': 'Mega Man X',
     'megaman 10': 'Mega Man 10',
+    'left for dead': 'Left 4 Dead',
+    'fifa 2014': 'FIFA 14',
+    'football manager 24': 'Football Manager 2024',
   },
+  abbreviations: { 'smash brothers': 'Super Smash Bros. Melee', 'doctor mario': 'Dr. Mario' },
   initials: {
     totk: ZELDA,
     'zelda totk': ZELDA,
@@ -60,6 +64,7 @@ const MEANT = {
     'left 4 ded': 'Left 4 Dead',
     civiliaz: "Sid Meier's Civilization VI",
     'moonlit regata': REGATTA,
+    w8tcher: WITCHER,
   },
   'a word too many': {
     'the portal': 'Portal',
@@ -94,6 +99,10 @@ test('an exact title finds its game, however obscure it is or common its words',
   ]) {
     assert.ok((await namesFor(title)).slice(0, 3).includes(title), title);
   }
+});
+
+test('an obscure exact title does not hide a famous game that is one typo away', async () => {
+  assert.deepEqual(await namesFor('mario cart'), ['Mario Cart', 'Mario Kart 8']);
 });
 
 test('pages follow on without repeating a game, and end', async () => {

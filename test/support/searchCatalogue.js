@@ -40,6 +40,14 @@ const TITLES = [
   ['Super Puzzle Trio', 0, { game_type: BUNDLE }],
   ['100% Orange Juice', 20],
   ['>_<'],
+  ['Super Smash Bros. Melee', 700],
+  ['Dr. Mario', 100],
+  ['Mario Kart 8', 700],
+  ['Mario Cart'],
+  ['FIFA 14', 200, { first_release_date: Date.UTC(2013, 8) / 1000 }],
+  ['FIFA 15', 200, { first_release_date: Date.UTC(2014, 8) / 1000 }],
+  ['Football Manager 2023', 90],
+  ['Football Manager 2024', 50],
 ];
 
 /** More than any shortlist holds, all better known than the game called just "Super Puzzle". */

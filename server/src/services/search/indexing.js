@@ -7,7 +7,7 @@ export const INITIALS_LENGTH = 8;
 /** Upper case keeps initials apart from words, which share their index. */
 export const initialsTerm = (letters) => letters.slice(0, INITIALS_LENGTH).toUpperCase();
 
-export const packParts = (parts) => parts.map((words) => words.join(' ')).join(':');
+const packParts = (parts) => parts.map((words) => words.join(' ')).join(':');
 export const unpackParts = (packed) => packed.split(':').map((part) => part.split(' '));
 
 /**

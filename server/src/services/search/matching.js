@@ -3,12 +3,12 @@
 import { unpackParts } from './indexing.js';
 import { isMinorWord } from './normalise.js';
 import { isDigits, numeralForms } from './numerals.js';
-import { isYear } from './query.js';
 import { isOneTypoApart } from './spelling.js';
+import { isYear } from './wordVariants.js';
 
 const COST = {
   spacing: 0.3,
-  numeral: 0.3,
+  variant: 0.3,
   plural: 0.8,
   unfinished: 1.5,
   abbreviated: 2.5,
@@ -51,9 +51,9 @@ function matchLetters(span, title, start) {
   return { end, cost: COST.abbreviated };
 }
 
-function matchNumeral(span, title, start) {
-  if (!span.numeral?.includes(title[start].text)) return undefined;
-  return { end: start + 1, cost: span.text === title[start].text ? 0 : COST.numeral };
+function matchVariant(span, title, start) {
+  if (!span.variants.includes(title[start].text)) return undefined;
+  return { end: start + 1, cost: COST.variant };
 }
 
 /** The span as first letters, with numbers whole and in any form: "botw", "l4d2", "ffvii". */
@@ -101,7 +101,7 @@ function matchTypo({ text, last, joined }, title, start) {
 function matchSpan(span, title, start, allowMistake) {
   const sameStart = span.text[0] === title[start].text[0];
   return (
-    matchNumeral(span, title, start) ||
+    matchVariant(span, title, start) ||
     (sameStart && (matchLetters(span, title, start) || matchInitials(span, title, start))) ||
     (allowMistake && matchTypo(span, title, start))
   );

@@ -15,22 +15,28 @@ const CONVINCING_SCORE = 6.5;
 const PLAUSIBLE_SCORE = -1;
 // A guess further than this below the best result is only clutter.
 const NEAR_SCORE = 2;
+// Only a known game scores this much with a typo. An obscure exact title must not hide it.
+const KNOWN_GUESS_SCORE = 1.5;
 // A query that matches something is doubted only between these lengths. A typo could turn a shorter
 // one into anything, and seldom turns a longer one into another title.
 const DOUBTED_LENGTHS = { from: 4, to: 16 };
+const DIGIT_INSIDE_WORD = /(?<=\p{L})\d(?=\p{L})/u;
+
+const getBestScore = (scored) => Math.max(...scored.map(({ score }) => score));
 
 /**
- * The games that `text` may mean, the likeliest first. Each pass assumes more went wrong than the
- * one before, and most queries need only the first.
+ * Scores the names that `text` may mean. Each pass assumes more went wrong than the one before, and
+ * most queries need only the first.
  */
-export async function findGameIds(db, text) {
+async function findScoredNames(db, text) {
   const query = parseQuery(text);
   if (!query.key) return [];
 
   const scored = [];
-  const bestScore = () => Math.max(...scored.map(({ score }) => score));
+  const bestScore = () => getBestScore(scored);
+  const getMinGuessScore = () => Math.min(bestScore() - NEAR_SCORE, KNOWN_GUESS_SCORE);
   async function guess(shortlist) {
-    const least = bestScore() - NEAR_SCORE;
+    const least = getMinGuessScore();
     const found = new Set(scored.filter(({ score }) => score >= least).map(({ gameId }) => gameId));
     const unseen = (await findNames(db, shortlist)).filter(({ gameId }) => !found.has(gameId));
     const guesses = scoreNames(query, unseen, { allowMistake: true });
@@ -46,10 +52,20 @@ export async function findGameIds(db, text) {
   const mayBeMistaken = query.words.length > 0 && (scored.length === 0 || isDoubted);
   if (mayBeMistaken && bestScore() < CONVINCING_SCORE) {
     const similarWords = await findSimilarWords(db, correctableWords(query, knownWords));
-    await guess(shortlistCorrected(query, knownWords, similarWords, bestScore() - NEAR_SCORE));
+    await guess(shortlistCorrected(query, knownWords, similarWords, getMinGuessScore()));
   }
   if (mayBeMistaken && bestScore() < PLAUSIBLE_SCORE) {
     await guess(shortlistLoosely(query, knownWords));
+  }
+  return scored;
+}
+
+/** The ids of the games that `text` may mean, the likeliest first. */
+export async function findGameIds(db, text) {
+  const scored = await findScoredNames(db, text);
+  // A mistyped digit splits its word in three. Without the digit, it is an ordinary typo.
+  if (getBestScore(scored) < PLAUSIBLE_SCORE && DIGIT_INSIDE_WORD.test(text)) {
+    scored.push(...(await findScoredNames(db, text.replace(DIGIT_INSIDE_WORD, ''))));
   }
   return rankGames(scored);
 }

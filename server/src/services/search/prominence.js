@@ -1,5 +1,6 @@
-// IGDB's DLC, expansion, bundle, mod, episode, season, pack and update.
-const EXTRA_TYPES = new Set([1, 2, 3, 5, 6, 7, 13, 14]);
+import { ADD_ON_TYPES, GAME_TYPE } from '../catalogue/gameTypes.js';
+
+const EXTRA_TYPES = new Set([...ADD_ON_TYPES, GAME_TYPE.bundle]);
 // Many rows have no type, so the title has to tell.
 const EXTRA_TITLE =
   / (edition|dlc|pack|bundle|expansion|season pass|soundtrack|demo|goty|director.s cut)\b/i;

@@ -1,10 +1,9 @@
 import { fold, isMinorWord, titleKey, titleWords } from './normalise.js';
 import { numeralForms } from './numerals.js';
+import { getWordVariants, isYear } from './wordVariants.js';
 
 const MOST_WORDS = 16;
 const MOST_WORDS_JOINED = 4;
-
-export const isYear = (word) => /^(19[5-9]|20\d)\d$/.test(word);
 
 /** "The Portal", "portal 1" and "portal 2007" all mean Portal. */
 function isOptional(word, at) {
@@ -19,6 +18,7 @@ function spansFrom(words, start) {
     joined: extra > 0,
     last: start + extra + 1 === words.length,
     numeral: extra === 0 ? numeralForms(word) : undefined,
+    variants: extra === 0 ? getWordVariants(words, start) : [],
     optional: extra === 0 && isOptional(word, start),
   }));
 }

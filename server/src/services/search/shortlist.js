@@ -11,6 +11,7 @@ const MOST_WORDS_REQUIRED = 4;
 const SHORTEST_CORRECTED = 3;
 // Asking the index for more unrated names than this is slow, and finds none in particular.
 const TOO_VAGUE = 10_000;
+const COMMON_WORD_USES = 500;
 const RATED = { rated: true };
 const UNRATED = { rated: false };
 
@@ -33,13 +34,13 @@ function requiredWords(query, shortest = 1) {
 /** Whatever in the query might be a word of some title: its words, their pieces and their joins. */
 export function wordsToLookUp(query) {
   if (query.key.length < SHORTEST_CORRECTED) return [];
-  const spans = query.spans.flat().flatMap(({ text, numeral }) => numeral ?? text);
+  const spans = query.spans.flat().flatMap(({ text, variants }) => [text, ...variants]);
   return [...spans, ...query.words.flatMap((word) => [`${word}s`, ...piecesOf(word)])];
 }
 
 /** The ways a correctly spelt word of the query can show up among a name's terms. */
 function readingsOf(word, query, knownWords, { rated }) {
-  const { text, last, numeral, start } = word;
+  const { text, last, numeral, variants, start } = word;
   const canBeCutShort = last || (rated && text.length >= 3 && !numeral);
   const joins = query.spans
     .flat()
@@ -48,7 +49,7 @@ function readingsOf(word, query, knownWords, { rated }) {
   const opening = (term) => startingWith(term, knownWords.get(term));
   return [
     canBeCutShort ? opening(text) : whole(text),
-    ...(numeral ?? [`${text}s`]).map(whole),
+    ...(numeral ? variants : [...variants, `${text}s`]).map(whole),
     ...asInitials(text),
     ...splitsOf(text, knownWords).map((split) => allOf(split.map(whole))),
     ...joins.flatMap((join) => {
@@ -105,13 +106,22 @@ export function shortlistCorrected(query, knownWords, similarWords, leastPromine
   ].filter(Boolean);
 }
 
-/** Selects the best-known names that hold every word but one, or a lone word's first letters. */
+/**
+ * Selects the best-known names that hold every word but one. Those that also hold the first letters
+ * of an unknown word are selected separately, since it may be two words with a typo: "megamna 2".
+ */
 export function shortlistLoosely(query, knownWords) {
   const required = requiredWords(query, SHORTEST_CORRECTED);
-  if (required.length === 1) {
-    const opening = startingWith([...required[0].text].slice(0, 3).join(''));
-    return [ratedNames(rarestFirst([opening]), { limit: 60 })];
-  }
   const words = holding(required, query, knownWords, RATED);
-  return words.map((_, at) => ratedNames(rarestFirst(words.toSpliced(at, 1)), { limit: 30 }));
+  return required.flatMap(({ text }, index) => {
+    const others = words.toSpliced(index, 1);
+    const prefix = startingWith([...text].slice(0, 3).join(''));
+    const withPrefix = ratedNames(rarestFirst([prefix, ...others]), { limit: 60 });
+    if (others.length === 0) return withPrefix;
+    const withoutWord = ratedNames(rarestFirst(others), { limit: 30 });
+    // The other words narrow the catalogue enough unless all of them are common.
+    const needsPrefix =
+      !knownWords.has(text) && others.every(({ size }) => size >= COMMON_WORD_USES);
+    return needsPrefix ? [withoutWord, withPrefix] : withoutWord;
+  });
 }
