@@ -53,6 +53,18 @@ test('the better of two like games comes first, and a poor one is never called w
   assert.deepEqual(namesDealt({ ranking: [game('Ash')], others }), ['95 points', '80 points']);
 });
 
+test('sub-series that share a title prefix get two cards in all', () => {
+  const titles = ['Iron Vale World', 'Iron Vale Galaxy', 'The Iron Vale Odyssey'];
+  const others = titles.map((title, index) => game(title, { collections: named(index + 1) }));
+  assert.deepEqual(namesDealt({ ranking: [game('Ash')], others }), titles.slice(0, 2));
+});
+
+test("an author's name before several titles does not make them a series", () => {
+  const titles = ["Ana Ruiz's Pirates", "Ana Ruiz's Railroads", "Ana Ruiz's Starships"];
+  const others = titles.map((title) => game(title));
+  assert.deepEqual(namesDealt({ ranking: [game('Ash')], others }), titles);
+});
+
 const SAME_GAME = [
   ['Iron Vale', 'Iron Vale', 8],
   ['Iron Vale', 'Iron Vale Remastered', 0],

@@ -2,12 +2,14 @@ import { explain } from './explain.js';
 import { scoreShelf } from './scoring.js';
 import { tasteOf } from './taste.js';
 
-export const DECK_SIZE = 20;
+const DECK_SIZE = 20;
 const CARDS_PER_SERIES = 2;
 // A young crowd's few suggestions would be outscored by famous games, so some places are theirs.
 const CROWD_PLACE_EVERY = 4;
 
 const seriesOf = (item) => [...item.series, ...item.stem];
+// IGDB splits a long series, such as Super Mario, into several. Players see only one.
+const getSeriesLimitKeys = (item) => [...new Set([...seriesOf(item), item.titlePrefix])];
 
 /** Knows which games may not be offered, and learns more with each card dealt. */
 function createSieve(shelf, { owned, declined, platformIds }) {
@@ -27,10 +29,10 @@ function createSieve(shelf, { owned, declined, platformIds }) {
       !shelf.familyOf(item).some((mark) => families.has(mark)) &&
       !item.bases.some((title) => offShelfTitles.has(title)) &&
       !(item.isBundle && seriesOf(item).some((series) => ownedSeries.has(series))) &&
-      !seriesOf(item).some((series) => dealt.get(series) >= CARDS_PER_SERIES),
+      !getSeriesLimitKeys(item).some((key) => dealt.get(key) >= CARDS_PER_SERIES),
     noteDealt(item) {
       ruleOut(item);
-      for (const series of seriesOf(item)) dealt.set(series, (dealt.get(series) ?? 0) + 1);
+      for (const key of getSeriesLimitKeys(item)) dealt.set(key, (dealt.get(key) ?? 0) + 1);
     },
   };
 }

@@ -8,7 +8,7 @@ export const QUORUM = 5;
 const RIDGE = 30;
 
 /** "Highly" is the top half of a list, and the podium of a short one. */
-export const highlyRanked = (list) => list.slice(0, Math.max(3, Math.ceil(list.length / 2)));
+const highlyRanked = (list) => list.slice(0, Math.max(3, Math.ceil(list.length / 2)));
 
 /** The vector times the matrix of games listed together, without building that matrix. */
 function multiply(lists, vector) {

@@ -1,5 +1,5 @@
 import { ADD_ON_TYPES, GAME_TYPE } from '../catalogue/gameTypes.js';
-import { keyOfWords, titleParts } from '../search/normalise.js';
+import { isMinorWord, keyOfWords, titleParts } from '../search/normalise.js';
 import { numeralForms } from '../search/numerals.js';
 
 const EDITION_WORDS =
@@ -7,6 +7,8 @@ const EDITION_WORDS =
 const REISSUE_WORDS = /^(the )?(ultimate|ultra|super|hyper) | (hd|special edition)(?= )/;
 const ADD_ON_WORDS =
   /.\b(dlc|season pass|expansion|add on|soundtrack|(map|skin|character|costume|content|mission|weapons?|booster) pack)\b/;
+// "Tom Clancy's" and "Sid Meier's" each precede several unrelated series.
+const LEADING_CREDIT = /^\p{L}+ \p{L}+['’]s /u;
 const OTHER_NUMBERS = /^(episode|chapter|part|season|pack|vol|volume|year) | (th|d)$/;
 
 /** Whether it needs another game in order to be played. Where IGDB gives no type, the title tells. */
@@ -23,6 +25,13 @@ export function stemOf(name) {
   const [words = []] = titleParts(name);
   const number = words.findIndex((word, at) => at > 0 && numeralForms(word));
   return keyOfWords(number < 0 ? words : words.slice(0, number)) || name;
+}
+
+/** A title's first two significant words: "Super Mario Galaxy" gives "super mario". */
+export function getTitlePrefix(name) {
+  const [words = []] = titleParts(name.replace(LEADING_CREDIT, ''));
+  const significantWords = words.filter((word) => !isMinorWord(word));
+  return significantWords.slice(0, 2).join(' ') || name;
 }
 
 /** Every "Metal Gear Solid 3" is one instalment, whatever its subtitle. Null without a number. */

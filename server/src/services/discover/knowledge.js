@@ -7,6 +7,7 @@ import {
   readRankingTops,
   readRevisions,
 } from '../../db/discover.js';
+import { splitIntoBatches } from '../batches.js';
 import { createCrowd, LIST_LENGTH, QUORUM } from './crowd.js';
 import { createShelf, toItem } from './shelf.js';
 
@@ -16,9 +17,7 @@ const GAMES_PER_READ = 500;
 const ACCOUNTS_PER_READ = 200;
 
 async function* inPages(keys, size, read) {
-  for (let from = 0; from < keys.length; from += size) {
-    yield* await read(keys.slice(from, from + size));
-  }
+  for (const batch of splitIntoBatches(keys, size)) yield* await read(batch);
 }
 
 function listedByQuorum(rankings) {

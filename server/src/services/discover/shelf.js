@@ -1,5 +1,13 @@
 import { titleKey } from '../search/normalise.js';
-import { familyOf, instalmentOf, isAddOn, isBundle, possibleBases, stemOf } from './editions.js';
+import {
+  familyOf,
+  getTitlePrefix,
+  instalmentOf,
+  isAddOn,
+  isBundle,
+  possibleBases,
+  stemOf,
+} from './editions.js';
 
 /**
  * @typedef {ReturnType<typeof toItem>} Item A game as the recommender sees it.
@@ -28,6 +36,7 @@ export function toItem(row) {
     series: idsOf(row.series),
     // IGDB leaves many games out of their series, so the title stands in for it.
     stem: [stemOf(row.name)],
+    titlePrefix: getTitlePrefix(row.name),
     franchise: idsOf(row.franchises),
     studio: idsOf(row.studios),
     genre: row.genre_ids,
