@@ -12,7 +12,7 @@ const FAULTS = {
   empty: (reply) => json(reply, '[]'),
 };
 
-export const FAULT_KINDS = Object.keys(FAULTS);
+const FAULT_KINDS = Object.keys(FAULTS);
 
 /** Makes the stand-in misbehave on demand, and returns the switch. */
 export function addFaults(app) {

@@ -44,7 +44,7 @@ export function createPalette(mood, hueShift) {
   return { zenith, sky, horizon, light, ink, accent, depth };
 }
 
-export function turnHue(color, degrees) {
+function turnHue(color, degrees) {
   const [lightness, colorfulness, hue] = chroma(color).oklch();
   return chroma.oklch(lightness, colorfulness, (hue || 0) + degrees).hex();
 }

@@ -1,44 +1,26 @@
 import { LIMITS } from '@laurel/rules';
 import { Refusal } from '../refusal.js';
-import { game } from '../schemas/game.js';
+import { integer, nullable, object, text } from '../schemas/common.js';
+import { games } from '../schemas/game.js';
 
-export default async function (app, { search }) {
+export default async function searchRoutes(app, { search }) {
   app.get(
     '/search',
     {
       schema: {
         summary: 'Find games by title, the likeliest first',
-        tags: ['Catalogue'],
-        querystring: {
-          type: 'object',
-          required: ['q'],
-          properties: {
-            q: {
-              type: 'string',
-              description: `Plain text, up to ${LIMITS.queryLength} characters`,
-            },
-            offset: { type: 'integer', minimum: 0, default: 0 },
-          },
-        },
-        response: {
-          200: {
-            type: 'object',
-            required: ['games', 'nextOffset'],
-            properties: {
-              games: { type: 'array', items: game },
-              nextOffset: { type: ['integer', 'null'] },
-            },
-          },
-        },
+        tags: ['catalogue'],
+        querystring: object(
+          { q: { ...text, description: `Plain text, up to ${LIMITS.queryLength} characters` } },
+          { offset: { ...integer, minimum: 0, default: 0 } },
+        ),
+        response: { 200: object({ games, nextOffset: nullable(integer) }) },
       },
     },
     async ({ query: { q, offset } }) => {
       if ([...q].length > LIMITS.queryLength) {
-        throw new Refusal(
-          400,
-          'query_too_long',
-          `Search with ${LIMITS.queryLength} characters or fewer.`,
-        );
+        const message = `Search with ${LIMITS.queryLength} characters or fewer.`;
+        throw new Refusal(400, 'query_too_long', message);
       }
       return search.find(q, { offset });
     },

@@ -65,13 +65,8 @@ export default async function waitingRoutes(app, { db }) {
     },
     async ({ uid, query, body }) => {
       const id = query.gameId ?? body?.gameId;
-      if (!id)
-        throw new Refusal(
-          400,
-          'bad_request',
-          'gameId is required in the query string or the body.',
-        );
-      return removeItem(uid, id);
+      if (id) return removeItem(uid, id);
+      throw new Refusal(400, 'bad_request', 'gameId is required in the query string or the body.');
     },
   );
 }

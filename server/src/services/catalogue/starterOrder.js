@@ -25,7 +25,7 @@ export function starterOrder(games) {
   const appeal = ({ votes, era, families }) =>
     votes / SERIES_DAMPING ** Math.max(...families.map(timesShown)) / (3 + timesShown(era));
 
-  function runLimited(group) {
+  function orderByAppeal(group) {
     const waiting = group.map((game) => ({
       id: game.id,
       votes: game.rating_count,
@@ -41,7 +41,7 @@ export function starterOrder(games) {
   }
 
   return [
-    ...runLimited(games.filter((game) => game.cover_image_id)),
-    ...runLimited(games.filter((game) => !game.cover_image_id)),
+    ...orderByAppeal(games.filter((game) => game.cover_image_id)),
+    ...orderByAppeal(games.filter((game) => !game.cover_image_id)),
   ];
 }
