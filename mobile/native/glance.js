@@ -19,5 +19,5 @@ export const glanceServices = {
   links,
   widget: platform.createWidget({ storage, inbox }),
   notifications: createNotifications({ platform, inbox, links }),
-  shortcuts: platform.createShortcuts({ storage, links }),
+  shortcuts: platform.createShortcuts({ storage }),
 };

@@ -52,9 +52,21 @@ test('the app builds the Swift folder, starts it at launch and embeds the widget
     app.fileSystemSynchronizedGroups.map(({ comment }) => comment),
     [SWIFT],
   );
-  assert.match(read('ios/Laurel/AppDelegate.swift'), /Glance\.start\(\)[^]+startReactNative/);
+  assert.match(read('ios/Laurel/AppDelegate.swift'), /didFinishLaunching[^}]+Glance\.start\(\)/);
   assert.match(widget.productType, /app-extension/);
   assert.ok(app.buildPhases.some(({ comment }) => comment === 'Embed Foundation Extensions'));
+});
+
+test('the app adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+  assert.match(read('ios/Laurel/Info.plist'), /UIApplicationSceneManifest/);
+  assert.match(read('ios/Laurel/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+});
+
+test('the app delegate follows the link of an item in the icon’s menu', () => {
+  assert.match(
+    read('ios/Laurel/AppDelegate.swift'),
+    /performActionFor[^}]+Links\.follow\(shortcutItem\.type\)[^]+\nclass ReactNativeDelegate/,
+  );
 });
 
 test('the app and its widget share the App Group, and ask for nothing else', () => {

@@ -30,6 +30,8 @@ export function pluginsFor({ file, ground, accent }) {
       'expo-splash-screen',
       { image: file('assets/splash-icon.png'), imageWidth: 180, backgroundColor: ground },
     ],
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: Object.keys(SYSTEM_STRINGS) }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-speech-recognition',

@@ -7,15 +7,32 @@ const { withInfoPlist, withPlugins, withXcodeProject } = plugins;
 
 const WIDGET_TARGET = 'ExpoWidgetsTarget';
 
-function startAtLaunch(config) {
-  config.modResults.contents = CodeGenerator.mergeContents({
-    src: config.modResults.contents,
-    newSrc: '    Glance.start()',
-    anchor: /let delegate = ReactNativeDelegate\(\)/,
-    offset: 0,
+const APP_DELEGATE_ADDITIONS = [
+  {
     tag: 'laurel-glance',
-    comment: '//',
-  }).contents;
+    anchor: /let delegate = ReactNativeDelegate\(\)/,
+    newSrc: '    Glance.start()',
+  },
+  {
+    // With the scene life cycle, expo-quick-actions misses the action that cold-starts the app.
+    tag: 'laurel-quick-actions',
+    anchor: /\/\/ Linking API/,
+    newSrc: `  public override func application(
+    _ application: UIApplication,
+    performActionFor shortcutItem: UIApplicationShortcutItem,
+    completionHandler: @escaping (Bool) -> Void
+  ) {
+    Links.follow(shortcutItem.type)
+    completionHandler(true)
+  }`,
+  },
+];
+
+function extendAppDelegate(config) {
+  for (const addition of APP_DELEGATE_ADDITIONS) {
+    const options = { ...addition, src: config.modResults.contents, offset: 0, comment: '//' };
+    config.modResults.contents = CodeGenerator.mergeContents(options).contents;
+  }
   return config;
 }
 
@@ -62,7 +79,7 @@ function localise(config) {
  */
 export function withIosGlance(config) {
   return withPlugins(config, [
-    [withAppDelegate, startAtLaunch],
+    [withAppDelegate, extendAppDelegate],
     [withEntitlementsPlist, dropPush],
     [withInfoPlist, dropBackgroundModes],
     [withXcodeProject, localise],

@@ -7,16 +7,13 @@ const ICONS = { ranking: 'symbol:list.number', search: 'search', game: 'symbol:t
  * The icon's long-press menu, and the list of games that Siri can open.
  * @returns {import('../../src/services/glance/interfaces.js').ShortcutService}
  */
-export function createShortcuts({ storage, links }) {
-  const open = (action) => links.open(action?.params?.link);
-  open(QuickActions.initial);
-  QuickActions.addListener(open);
-
+export function createShortcuts({ storage }) {
   return {
     async update({ menu, games }) {
       storage.set(GAMES_KEY, games);
+      // An item's id is its link, which the app delegate follows: see config/withIosGlance.js.
       await QuickActions.setItems(
-        menu.map(({ link, ...item }) => ({ ...item, icon: ICONS[item.id], params: { link } })),
+        menu.map(({ id, link, ...labels }) => ({ ...labels, id: link, icon: ICONS[id] })),
       );
     },
   };
