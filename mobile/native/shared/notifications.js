@@ -2,8 +2,8 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { gameIdsOf, isAnswer, isDuel } from '../../src/services/glance/answers.js';
 import { linkTo } from '../../src/services/glance/links.js';
-import { createTurns } from '../../src/services/glance/turns.js';
 import { timetableOf } from '../../src/services/glance/weekly.js';
+import { createSerialQueue } from '../../src/services/serialQueue.js';
 
 /** Button titles belong to a category, so each duel has its own. Its id may not hold `-`. */
 const categoryOf = (duelId) => `duel_${duelId.replaceAll('-', '')}`;
@@ -14,17 +14,30 @@ function permissionOf({ granted, canAskAgain }) {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Forgets what was scheduled. A notice already on show keeps its buttons. */
-async function unschedule() {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  const onShow = await Notifications.getPresentedNotificationsAsync();
-  const kept = onShow.map(({ request }) => categoryOf(request.identifier));
-  for (const { identifier } of await Notifications.getNotificationCategoriesAsync()) {
-    if (!kept.includes(identifier)) await Notifications.deleteNotificationCategoryAsync(identifier);
+async function cancelScheduled({ except = [] } = {}) {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (except.includes(identifier)) continue;
+    await Notifications.cancelScheduledNotificationAsync(identifier);
   }
 }
 
-async function schedule({ duel, title, body, actions, due }, platform) {
+/** A notification that is already on show keeps its category, and so its buttons. */
+async function deleteUnusedCategories() {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  const presented = await Notifications.getPresentedNotificationsAsync();
+  const requests = [...scheduled, ...presented.map(({ request }) => request)];
+  const used = requests.map(({ content }) => content.categoryIdentifier);
+  for (const { identifier } of await Notifications.getNotificationCategoriesAsync()) {
+    if (!used.includes(identifier)) await Notifications.deleteNotificationCategoryAsync(identifier);
+  }
+}
+
+/**
+ * The identifier is the date, so a request replaces that Monday's in place. Renewal also runs as
+ * the player leaves, and an app killed midway still has one notification for each week.
+ * @returns {Promise<string>} The identifier.
+ */
+async function scheduleNotice({ duel, title, body, actions, due }, platform) {
   const categoryIdentifier = categoryOf(duel.id);
   await Notifications.setNotificationCategoryAsync(
     categoryIdentifier,
@@ -34,8 +47,8 @@ async function schedule({ duel, title, body, actions, due }, platform) {
       options: { opensAppToForeground: false },
     })),
   );
-  await Notifications.scheduleNotificationAsync({
-    identifier: duel.id,
+  return Notifications.scheduleNotificationAsync({
+    identifier: `weekly_${due.year}_${due.month}_${due.day}`,
     content: { title, body, categoryIdentifier, data: { duel, due } },
     trigger: platform.triggerAt(due),
   });
@@ -44,7 +57,7 @@ async function schedule({ duel, title, body, actions, due }, platform) {
 /** @returns {import('../../src/services/glance/interfaces.js').NotificationService} */
 export function createNotifications({ platform, inbox, links }) {
   const listeners = new Set();
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   // One press can arrive by several routes. The inbox keeps only the first.
   async function respond({ actionIdentifier, notification: { request } }) {
@@ -77,19 +90,24 @@ export function createNotifications({ platform, inbox, links }) {
   respondToLatest(Notifications.getLastNotificationResponse());
   platform.listenWhileShut(respond);
 
-  return {
-    scheduleWeekly: (plan) =>
-      inTurn(async () => {
-        await platform.nameChannel(plan.name);
-        await unschedule();
-        for (const notice of timetableOf(plan, new Date())) await schedule(notice, platform);
-      }),
+  async function replaceSchedule(plan) {
+    await platform.nameChannel(plan.name);
+    const identifiers = [];
+    for (const notice of timetableOf(plan, new Date())) {
+      identifiers.push(await scheduleNotice(notice, platform));
+    }
+    await cancelScheduled({ except: identifiers });
+  }
 
-    cancel: () =>
-      inTurn(async () => {
-        await Notifications.dismissAllNotificationsAsync();
-        await unschedule();
-      }),
+  async function cancelAll() {
+    await cancelScheduled();
+    await Notifications.dismissAllNotificationsAsync();
+  }
+
+  return {
+    scheduleWeekly: (plan) => enqueue(() => replaceSchedule(plan).finally(deleteUnusedCategories)),
+
+    cancel: () => enqueue(() => cancelAll().finally(deleteUnusedCategories)),
 
     permissionStatus: async () => permissionOf(await Notifications.getPermissionsAsync()),
 

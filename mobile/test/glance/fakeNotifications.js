@@ -22,9 +22,10 @@ export async function scheduleNotificationAsync({ trigger: { date, ...trigger },
     ...request,
     trigger: { ...trigger, value: date?.getTime() },
   });
+  return request.identifier;
 }
 export const getAllScheduledNotificationsAsync = async () => [...system.scheduled.values()];
-export const cancelAllScheduledNotificationsAsync = async () => system.scheduled.clear();
+export const cancelScheduledNotificationAsync = async (id) => system.scheduled.delete(id);
 
 export const getPresentedNotificationsAsync = async () => [...system.onShow.values()];
 export const dismissNotificationAsync = async (id) => system.onShow.delete(id);

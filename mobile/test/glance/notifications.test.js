@@ -114,6 +114,23 @@ test('renewing replaces the weeks ahead, while a notice on show keeps its button
   expect(system.categories.has(content.categoryIdentifier)).toBe(true);
 });
 
+test('a renewal that stops midway leaves one notification for each week', async () => {
+  await start(ios).schedule();
+  const { service, offers } = start(ios);
+  const plan = mondayHour19(offers, look.t);
+  plan.notices[1].actions = null;
+  await expect(service.scheduleWeekly(plan)).rejects.toThrow();
+  expect(scheduled().map(({ trigger }) => trigger.day)).toEqual([22, 29, 5]);
+});
+
+test('a request that the system refuses leaves no category behind', async () => {
+  jest.spyOn(system.scheduled, 'set').mockImplementation(() => {
+    throw new Error('Not authorized');
+  });
+  await expect(start(ios).schedule()).rejects.toThrow('Not authorized');
+  expect(system.categories.size).toBe(0);
+});
+
 test('cancelling leaves nothing, even in the middle of scheduling', async () => {
   const { service, schedule } = start(android);
   await schedule();
