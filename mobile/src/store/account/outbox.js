@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { eventsRecorded } from './actions.js';
-import { confirmsAccount } from './reducers.js';
 
 const ONLY_LATEST_MATTERS = ['snapshot', 'widgetQueue'];
 const GLANCE_ORIGINS = ['widget', 'notification'];
@@ -19,25 +18,25 @@ const slice = createSlice({
     rerankAnswered(state, { payload }) {
       state.rerank = payload;
     },
+    /** The confirmed account is in storage, with every event up to the payload's time. */
+    confirmationSaved(state, { payload: through }) {
+      state.events = state.events.filter(({ at }) => at > through);
+    },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(eventsRecorded, (state, { payload }) => {
-        for (const event of payload.events) {
-          if (ONLY_LATEST_MATTERS.includes(event.type)) {
-            state.events = state.events.filter(({ type }) => type !== event.type);
-          }
-          if (GLANCE_ORIGINS.includes(event.origin)) {
-            state.glanceIds = [...state.glanceIds, event.id].slice(-GLANCE_IDS_KEPT);
-          }
-          if (event.type === 'series') state.rerank = null;
-          state.events.push(event);
+    builder.addCase(eventsRecorded, (state, { payload }) => {
+      for (const event of payload.events) {
+        if (ONLY_LATEST_MATTERS.includes(event.type)) {
+          state.events = state.events.filter(({ type }) => type !== event.type);
         }
-      })
-      .addMatcher(confirmsAccount, (state, { payload }) => {
-        state.events = state.events.filter(({ at }) => at > payload.through);
-      }),
+        if (GLANCE_ORIGINS.includes(event.origin)) {
+          state.glanceIds = [...state.glanceIds, event.id].slice(-GLANCE_IDS_KEPT);
+        }
+        if (event.type === 'series') state.rerank = null;
+        state.events.push(event);
+      }
+    }),
 });
 
-export const { rerankAnswered } = slice.actions;
+export const { rerankAnswered, confirmationSaved } = slice.actions;
 export const outbox = slice.reducer;

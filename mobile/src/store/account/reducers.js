@@ -5,7 +5,7 @@ import { accountFetched, accountRestored, eventsConfirmed, eventsRecorded } from
 // These reducers only swap in what the rules returned, so they skip Immer's walk over large maps.
 
 const showsAccount = isAnyOf(eventsRecorded, accountFetched, accountRestored);
-export const confirmsAccount = isAnyOf(eventsConfirmed, accountFetched);
+const confirmsAccount = isAnyOf(eventsConfirmed, accountFetched);
 
 /** What the screens show: the confirmed account with the outbox applied. Never saved. */
 export function account(state = emptyAccount(), action) {

@@ -66,13 +66,16 @@ export async function removeSavedCopy(storage, uid, { keepOutbox = false } = {})
 
 /**
  * Clears the way for a fresh copy from the server. An outbox that can be read is still sent; a
- * damaged one is set aside.
+ * damaged one is backed up if possible.
  */
 export async function resetSavedCopy(storage, uid, unreadableSlices = []) {
   const keyOf = (slice) => keyPrefixOf(uid) + slice;
   if (unreadableSlices.includes('outbox')) {
-    const damaged = await storage.getItem(keyOf('outbox'));
-    if (damaged) await storage.setItem(keyOf('outbox-damaged'), damaged);
+    try {
+      await storage.setItem(keyOf('outbox-damaged'), await storage.getItem(keyOf('outbox')));
+    } catch {
+      // The read failed again or the storage is full. Neither may block the reset.
+    }
   }
   const isKept = (slice) => slice === 'outbox' && !unreadableSlices.includes(slice);
   const cleared = Object.keys(SAVED_SLICES).filter((slice) => !isKept(slice));

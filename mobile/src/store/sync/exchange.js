@@ -1,5 +1,6 @@
 import { applyEvents, LIMITS } from '@laurel/rules';
 import { accountFetched, eventsConfirmed } from '../account/actions.js';
+import { confirmationSaved } from '../account/outbox.js';
 import { reportFullList } from '../account/record.js';
 import { selectConfirmed, selectUnconfirmed } from '../account/selectors.js';
 
@@ -13,7 +14,7 @@ const allApplied = (results) => results.every(({ status }) => status === 'applie
  * lost reply is resent, and never counted twice. Rounds must not overlap.
  * @returns {() => Promise<void>}
  */
-export function createExchange({ dispatch, getState }, { api, notify }) {
+export function createExchange({ dispatch, getState }, { api, notify, save }) {
   // Null means "fetch". It is not saved, so each launch also mends whatever a crash left behind.
   let revision = null;
   let acknowledgedThrough = '';
@@ -64,6 +65,13 @@ export function createExchange({ dispatch, getState }, { api, notify }) {
     dispatch(accountFetched({ confirmed, through, games, account }));
   }
 
+  /** Slices are saved separately, so an event leaves the outbox only once the ratings hold it. */
+  async function pruneOutbox() {
+    const { outbox, ratings } = getState();
+    const hasConfirmedEvents = outbox.events.some(({ at }) => at <= ratings.through);
+    if (hasConfirmedEvents && (await save())) dispatch(confirmationSaved(ratings.through));
+  }
+
   return async function exchange() {
     if (revision !== null && unsent().length === 0) {
       const { data: profile } = await api.get('/me');
@@ -71,5 +79,6 @@ export function createExchange({ dispatch, getState }, { api, notify }) {
     }
     while (unsent().length > 0) await send(unsent().slice(0, LIMITS.eventsPerRequest));
     if (revision === null) await fetchAccount();
+    await pruneOutbox();
   };
 }

@@ -1,5 +1,6 @@
 import { addListener, createAction, isAnyOf } from '@reduxjs/toolkit';
 import pRetry from 'p-retry';
+import { createSerialQueue } from '../../services/serialQueue.js';
 import { eventsRecorded } from '../account/actions.js';
 import { refreshPool } from '../catalogue/pool.js';
 import { syncEnded } from '../status.js';
@@ -18,15 +19,17 @@ export const syncNow = () => (_dispatch, _getState, extra) => extra.sync();
 /** Runs rounds with the server one after another, and notes how each ended. */
 export function createSync(store, extra) {
   const exchange = createExchange(store, extra);
-  let previous = Promise.resolve();
-  return function sync() {
-    const round = previous.then(exchange);
-    previous = round.then(
-      () => store.dispatch(syncEnded(null)),
-      (failure) => store.dispatch(syncEnded(failure.kind ?? 'server')),
-    );
-    return round;
-  };
+  const enqueue = createSerialQueue();
+  async function runRound() {
+    try {
+      await exchange();
+      store.dispatch(syncEnded(null));
+    } catch (failure) {
+      store.dispatch(syncEnded(failure.kind ?? 'server'));
+      throw failure;
+    }
+  }
+  return () => enqueue(runRound);
 }
 
 /** Keeps the account in step with the server. Dispatching it returns the way to stop. */
