@@ -49,5 +49,5 @@ const wholeApp = (platform) => ({
 
 export default {
   projects: [units, wholeApp('ios'), wholeApp('android')],
-  testTimeout: 180_000,
+  testTimeout: 360_000,
 };

@@ -10,7 +10,7 @@ export function SessionProvider({ keeper, children }) {
 
 /**
  * The steps of `createLifecycle`, with `status` (opening, signedOut, signedIn or unreadable) and,
- * once signed in, `session` and `store`.
+ * once signed in, `session`, `store` and the account's own steps.
  */
 export function useSession() {
   return useContext(SessionContext);

@@ -1,5 +1,6 @@
 import { i18n } from '../../locales/index.js';
-import { createTurns } from '../../services/glance/turns.js';
+import { clearGlance } from '../../services/glance/clear.js';
+import { createSerialQueue } from '../../services/serialQueue.js';
 import { hideToast, showToast } from '../../services/toast.js';
 import { openAccount } from '../openAccount.js';
 import { removeSavedCopy, resetSavedCopy } from '../storage/savedCopy.js';
@@ -13,29 +14,40 @@ const MERGE_TIMEOUT_MS = 90_000;
 
 /** @typedef {import('../../services/signIn.js').Session} Session */
 
+const mapValues = (object, transform) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+
 /**
- * Opens and closes accounts on this phone. Steps take turns, so one account is wholly gone before
- * the next is read.
+ * Opens and closes accounts on this phone. Steps run one at a time, so one account is wholly gone
+ * before the next is read.
+ * @param {(state: object) => void} setState A signed-in state includes that account's own steps.
  */
 export function createLifecycle(services, setState) {
   const { secrets, storage, inbox } = services;
   const revocations = createRevocations(services);
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
   let session = null;
   let connection = null;
   let account = null;
 
-  const showAccount = () => setState({ status: 'signedIn', session, store: account.store });
+  const showAccount = () =>
+    setState({ status: 'signedIn', session, store: account.store, ...bindAccountSteps(account) });
   const showUnreadable = ({ slices }) =>
     setState({ status: 'unreadable', unreadableSlices: slices });
-  const remember = (next) =>
+  const readSession = async () => JSON.parse(await secrets.get(SESSION_KEY));
+  const saveSession = (next) =>
     next ? secrets.set(SESSION_KEY, JSON.stringify(next)) : secrets.remove(SESSION_KEY);
 
   async function load() {
-    session = JSON.parse(await secrets.get(SESSION_KEY));
-    if (!session) return setState({ status: 'signedOut' });
+    session = await readSession();
+    if (!session) {
+      setState({ status: 'signedOut' });
+      // On a first launch, this gives the widget and the shortcuts their initial content.
+      await clearGlance(services);
+      return;
+    }
     const { sessionToken } = session;
-    connection = connectSession(session, services, () => inTurn(() => expire(sessionToken)));
+    connection = connectSession(session, services, () => enqueue(() => expire(sessionToken)));
     account = await openAccount(connection.tools);
     showAccount();
   }
@@ -54,61 +66,44 @@ export function createLifecycle(services, setState) {
   }
 
   /** The token goes last, so an app killed midway reopens as the same player. But it always goes. */
-  async function erase({ uid, sessionToken }, { next = null, keepUnsent = false, revoke = true }) {
+  async function erase({ uid, sessionToken }, { next = null, keepOutbox = false, revoke = true }) {
     try {
       services.forgetHistory?.();
-      await removeSavedCopy(storage, uid, { keepOutbox: keepUnsent });
-      if (!keepUnsent) inbox.remove(inbox.read(uid).map(({ id }) => id));
+      // Clearing the iOS widget copies its answers to the inbox, so the inbox is emptied afterwards.
+      await clearGlance(services);
+      await removeSavedCopy(storage, uid, { keepOutbox });
+      if (!keepOutbox) inbox.remove(inbox.read(uid).map(({ id }) => id));
     } finally {
-      await remember(next);
+      await saveSession(next);
       if (revoke) await revocations.add(sessionToken);
     }
   }
 
   async function leave(options) {
-    if (!session) return;
     await close();
     await erase(session, options).then(open, showUnreadable);
   }
 
   async function expire(sessionToken) {
     if (session?.sessionToken !== sessionToken) return;
-    await leave({ keepUnsent: true, revoke: false });
+    await leave({ keepOutbox: true, revoke: false });
     showToast({ kind: 'warning', message: i18n.t('signIn.expired') });
   }
 
-  const steps = {
-    async open() {
-      await restoreLanguage(storage);
-      await open();
-    },
-
-    /** @param {Session} next */
-    async begin(next) {
-      if (session) return;
-      await remember(next);
-      await open();
-    },
-
+  const accountSteps = {
     /**
      * Signs out, and opens `next` if there is one. Whatever is unsent is lost, unless `keepOutbox`
      * holds it for this account's return.
      * @param {{next?: Session, keepOutbox?: boolean}} [options]
      */
-    end: ({ next, keepOutbox } = {}) => leave({ next, keepUnsent: keepOutbox }),
-
-    /** Gives up a session that was opened for a switch which then did not happen. */
-    async abandon({ sessionToken }) {
-      await revocations.add(sessionToken);
-      revocations.send();
-    },
+    end: ({ next, keepOutbox } = {}) => leave({ next, keepOutbox }),
 
     /** @returns `{provider, name, existing}`, where `existing` is an account in the way. */
     async link(proof) {
       const { data: outcome } = await connection.tools.api.post('/auth/link', proof);
       if (!outcome.existing) {
         session = { ...session, provider: outcome.provider, name: outcome.name };
-        await remember(session);
+        await saveSession(session);
         showAccount();
       }
       return outcome;
@@ -122,7 +117,7 @@ export function createLifecycle(services, setState) {
     },
 
     /** The offer lapses by itself if this never arrives. */
-    declineMerge() {
+    async declineMerge() {
       connection.tools.api.delete('/auth/merge').catch(() => {});
     },
 
@@ -130,21 +125,56 @@ export function createLifecycle(services, setState) {
       await connection.tools.api.delete('/me/data');
       await leave({ revoke: false });
     },
+  };
+
+  /**
+   * Once `owner` is closed, its steps neither run nor settle, like its API calls. Running one would
+   * act on the next account, or block the queue on a connection that is cut.
+   */
+  function bindAccountSteps(owner) {
+    return mapValues(accountSteps, (step) => (argument) => {
+      return new Promise((resolve, reject) => {
+        enqueue(() => account === owner && step(argument).then(resolve, reject));
+      });
+    });
+  }
+
+  const sessionSteps = {
+    async open() {
+      // A repeated "Try again" must not build a second store over the same keys.
+      if (account) return;
+      await restoreLanguage(storage);
+      await open();
+    },
+
+    /** @param {Session} next */
+    async begin(next) {
+      if (session) return;
+      await saveSession(next);
+      await open();
+    },
+
+    /** Gives up a session that was opened for a switch which then did not happen. */
+    async abandon({ sessionToken }) {
+      await revocations.add(sessionToken);
+      revocations.send();
+    },
 
     async restore(unreadableSlices) {
       await close();
       try {
+        // The token is an anonymous account's only credential, so it is read again before removal.
+        session ??= await readSession().catch(() => null);
         if (session) await resetSavedCopy(storage, session.uid, unreadableSlices);
-        else await remember(null);
+        else await saveSession(null);
       } finally {
         await open();
       }
     },
   };
 
-  const inTurns = Object.entries(steps).map(([name, step]) => [
-    name,
-    (argument) => inTurn(() => step(argument)),
-  ]);
-  return { ...Object.fromEntries(inTurns), sendRevocations: revocations.send };
+  return {
+    ...mapValues(sessionSteps, (step) => (argument) => enqueue(() => step(argument))),
+    sendRevocations: revocations.send,
+  };
 }

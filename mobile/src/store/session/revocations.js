@@ -1,4 +1,4 @@
-import { createTurns } from '../../services/glance/turns.js';
+import { createSerialQueue } from '../../services/serialQueue.js';
 import { createSignInApi } from '../../services/signIn.js';
 
 const KEY = 'laurel.revocations';
@@ -8,10 +8,10 @@ const MOST_KEPT = 40;
 /** Tokens that were signed out, kept until the server has heard of it. */
 export function createRevocations({ secrets, apiUrl }) {
   const { revoke } = createSignInApi(apiUrl);
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
   const read = async () => JSON.parse(await secrets.get(KEY)) ?? [];
   const update = (change) =>
-    inTurn(async () => {
+    enqueue(async () => {
       const tokens = change(await read()).slice(-MOST_KEPT);
       await (tokens.length > 0 ? secrets.set(KEY, JSON.stringify(tokens)) : secrets.remove(KEY));
     });

@@ -5,16 +5,17 @@ import { getLinkingURL } from 'expo-linking';
 import { Profiler } from 'react';
 import { AppRegistry, AppState, DeviceEventEmitter, Linking, Modal } from 'react-native';
 import { i18n } from '../../../src/locales/index.js';
-import { createLifecycle } from '../../../src/store/session/lifecycle.js';
+import { createSessionKeeper } from '../../../src/store/session/keeper.js';
 import { nativeFaultsIn } from './nativeFaults.js';
 
 // Watched only so that each test can end its session.
-jest.mock('../../../src/store/session/lifecycle.js', () => {
-  const actual = jest.requireActual('../../../src/store/session/lifecycle.js');
-  return { createLifecycle: jest.fn(actual.createLifecycle) };
+jest.mock('../../../src/store/session/keeper.js', () => {
+  const actual = jest.requireActual('../../../src/store/session/keeper.js');
+  return { createSessionKeeper: jest.fn(actual.createSessionKeeper) };
 });
 
-configure({ asyncUtilTimeout: 30_000 });
+// With a cold cache, Jest compiles React Native's lazily loaded modules in the middle of a test.
+configure({ asyncUtilTimeout: 120_000 });
 
 for (const source of [AppState, Linking]) {
   source.addEventListener = (event, listener) => DeviceEventEmitter.addListener(event, listener);
@@ -26,10 +27,17 @@ const App = registerComponent.mock.lastCall[1]();
 
 const faults = new Set();
 let modal = null;
+let pendingInspection = null;
 
-function inspect() {
+function inspectViews() {
+  pendingInspection = null;
+  if (!screen.isDetached) nativeFaultsIn(screen.toJSON()).forEach((fault) => faults.add(fault));
+}
+
+function inspectCommit() {
   if (screen.isDetached) return;
-  nativeFaultsIn(screen.toJSON()).forEach((fault) => faults.add(fault));
+  // One action commits several times, and walking the tree is slow, so only the last is walked.
+  pendingInspection ??= Promise.resolve().then(inspectViews);
 
   const shown = screen.UNSAFE_queryAllByType(Modal)[0]?.instance;
   if (modal && shown && shown !== modal)
@@ -48,7 +56,7 @@ export function moveTo(appState) {
 /** Draws the app and brings it to the front. Android can do so many times in one process. */
 export function openApp() {
   render(
-    <Profiler id="app" onRender={inspect}>
+    <Profiler id="app" onRender={inspectCommit}>
       <App />
     </Profiler>,
   );
@@ -85,6 +93,6 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await Promise.all(createLifecycle.mock.results.map(({ value }) => value.end()));
+  await Promise.all(createSessionKeeper.mock.results.map(({ value }) => value.read().end?.()));
   expect([...faults]).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { connectSession } from '../src/store/session/tools.js';
+import { connectSession } from '../../src/store/session/tools.js';
 
 const nextTick = () => new Promise((resolve) => setTimeout(resolve));
 
