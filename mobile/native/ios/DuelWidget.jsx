@@ -30,8 +30,11 @@ export function DuelWidget(face, environment) {
   // iOS draws its placeholder with no props.
   if (!face.colors) return <Spacer modifiers={[containerBackground('black', 'widget')]} />;
 
-  const { colors, closing, answers } = face;
-  const pair = face.pairs[answers.length];
+  const { colors, closing, answers, replaced } = face;
+  // A tap runs with the latest props, but with the date of the timeline entry that was drawn.
+  // That date passes through a floating-point number of seconds, and can lose a millisecond.
+  const isLateTap = replaced && environment.date < replaced.at - 1;
+  const pair = isLateTap ? replaced.pair : face.pairs[answers.length];
   const large = environment.widgetFamily === 'systemLarge';
   const fill = (alignment) => frame({ maxWidth: Infinity, maxHeight: Infinity, alignment });
   const backdrop = containerBackground(
@@ -56,9 +59,11 @@ export function DuelWidget(face, environment) {
       key={choice}
       target={pair.duel.id + choice}
       modifiers={[buttonStyle('plain'), accessibilityLabel(spoken)]}
-      onPress={() => ({
-        answers: answers.concat(Object.assign({ choice, at: Date.now() }, pair.duel)),
-      })}
+      onPress={() => {
+        const answer = Object.assign({ choice, at: Date.now() }, pair.duel);
+        if (isLateTap) return { lateAnswer: face.lateAnswer || answer };
+        return { answers: answers.concat(answer) };
+      }}
     >
       {content}
     </Button>

@@ -1,4 +1,5 @@
 import { createWidget, widgetsDirectory } from 'expo-widgets';
+import { withReplacedPair } from '../../src/services/glance/widgetQueue.js';
 import { WIDGET_NAME } from '../identifiers.js';
 import { withLocalCovers } from '../shared/widgetCovers.js';
 import { DuelWidget } from './DuelWidget.jsx';
@@ -6,19 +7,23 @@ import { DuelWidget } from './DuelWidget.jsx';
 /** @returns {import('../../src/services/glance/interfaces.js').WidgetService} */
 export function createIosWidget({ inbox }) {
   const widget = createWidget(WIDGET_NAME, DuelWidget);
+  const readFace = async () => (await widget.getTimeline())[0]?.props;
 
   /** All that a tap can write to is the widget's own props, so the answers are copied from there. */
-  async function collect() {
-    const timeline = await widget.getTimeline();
-    timeline.flatMap(({ props }) => props.answers).forEach(inbox.add);
+  function copyAnswers(face) {
+    if (face) [face.lateAnswer, ...face.answers].forEach(inbox.add);
   }
 
-  return {
-    collect,
-    show: withLocalCovers(widgetsDirectory, async (face) => {
-      // The new face overwrites those props, along with any tap made while the covers loaded.
-      await collect();
-      widget.updateSnapshot(face);
-    }),
-  };
+  const collect = async () => copyAnswers(await readFace());
+
+  async function replaceFace(face) {
+    // If the inbox cannot be written, the old pairs and their answers stay. Clearing goes ahead.
+    if (face.pairs.length > 0) await collect();
+    // The library has no atomic swap, so no file is written between this read and the update.
+    const previousFace = await readFace();
+    widget.updateSnapshot(withReplacedPair(face, previousFace));
+    copyAnswers(previousFace);
+  }
+
+  return { collect, show: withLocalCovers(widgetsDirectory, replaceFace) };
 }

@@ -11,6 +11,7 @@ export function withLocalCovers(root, draw) {
   const folder = new Directory(root, 'covers');
   folder.create({ idempotent: true });
   let latest = null;
+  let drawn = null;
 
   /** Goes through the app's own image cache, so a cover seen once is there offline. */
   async function copyCover(url) {
@@ -19,7 +20,8 @@ export function withLocalCovers(root, draw) {
       await Image.prefetch(url, 'disk');
       const cached = await Image.getCachePathAsync(url);
       if (!cached) return undefined;
-      new File(`file://${cached}`).copySync(file, { overwrite: true });
+      // Another pair with this game may have copied it meanwhile, and be decoding it now.
+      if (!file.exists) new File(`file://${cached}`).copySync(file);
     }
     const { width, height } = await Image.loadAsync(file.uri);
     return { uri: file.uri, ratio: width / height };
@@ -46,7 +48,11 @@ export function withLocalCovers(root, draw) {
       })),
     );
     // A slow download must not bring back the games of an account that has signed out since.
-    if (latest === face) await draw({ ...face, pairs });
-    deleteUnused();
+    if (latest === face) {
+      await draw({ ...face, pairs });
+      drawn = face;
+    }
+    // Until the latest face is drawn, the widget still reads the covers of an earlier one.
+    if (drawn === latest) deleteUnused();
   };
 }

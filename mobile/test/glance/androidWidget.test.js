@@ -59,6 +59,30 @@ test('two quick taps on one pair give one answer', async () => {
   expect(texts()).toContain('3 of 5');
 });
 
+test('a tap that is handled after the pairs were renewed still counts', async () => {
+  const { widget, inbox, tap } = start();
+  const offers = offersOf(1);
+  await widget.show(widgetFace(offers, look));
+  const staleButton = labelled('Game 2 wins');
+
+  await widget.show(widgetFace(offersOf(5), look));
+  await tap(staleButton);
+  expect(inbox.read(UID)).toMatchObject([{ id: offers[0].duel.id, choice: 'win_2' }]);
+  expect(texts()).toContain('1 of 5');
+});
+
+test('the covers on show stay until a newer face is drawn', async () => {
+  const { widget } = start();
+  const [first, second, third] = offersOf(3).map((offer) => widgetFace([offer], look));
+  await widget.show(first);
+
+  const superseded = widget.show(second);
+  network.fetch.mockReturnValue(new Promise(() => {}));
+  widget.show(third);
+  await superseded;
+  expect(disk.has('file:///documents/covers/cover1.jpg')).toBe(true);
+});
+
 test.each([
   [250, 110],
   [380, 180],

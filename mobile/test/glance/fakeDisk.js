@@ -30,6 +30,7 @@ export class File extends Entry {
     disk.set(this.uri, text);
   }
   copySync(file) {
+    if (file.exists) throw new Error(`A file already exists at ${file.uri}`);
     file.write(this.textSync());
   }
   delete() {

@@ -18,19 +18,24 @@ const runtime = startWidgetRuntime();
 /** The real widget and runtime. Only what Swift does, keeping and merging the props, is redone. */
 function install(widgetFamily = 'systemMedium') {
   let props = {};
+  let timestamp;
   createWidget.mockReturnValue({
-    getTimeline: async () => [{ props }],
-    updateSnapshot: (next) => (props = next),
+    getTimeline: async () => (timestamp ? [{ props }] : []),
+    updateSnapshot(next) {
+      props = next;
+      timestamp = Date.now();
+    },
   });
   const inbox = createInbox(memoryStorage());
   const widget = createIosWidget({ inbox });
   const [, layout] = createWidget.mock.lastCall;
 
-  const nodes = () => nodesOf(runtime.render(layout, props, { widgetFamily }));
+  const nodes = () => nodesOf(runtime.render(layout, props, { widgetFamily, timestamp }));
   const ofType = (wanted) =>
     nodes()
       .filter(({ type }) => type === wanted)
-      .map((node) => node.props);
+      // A native button keeps the timestamp of the timeline entry that drew it.
+      .map((node) => ({ ...node.props, timestamp }));
   return {
     inbox,
     widget,
@@ -38,10 +43,16 @@ function install(widgetFamily = 'systemMedium') {
     ofType,
     stored: () => props,
     texts: () => ofType('TextView').map(({ text }) => text),
-    press: ({ target }) =>
-      (props = { ...props, ...runtime.press(layout, props, { widgetFamily, target }) }),
+    press(button) {
+      const environment = { widgetFamily, target: button.target, timestamp: button.timestamp };
+      props = { ...props, ...runtime.press(layout, props, environment) };
+    },
   };
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 describe.each(['systemMedium', 'systemLarge'])('%s', (family) => {
   test('five taps go through five pairs and end on the link to the results', async () => {
@@ -105,6 +116,48 @@ test('a tap made while new pairs load is kept', async () => {
   press(ofType('Button')[0]);
   await renewing;
   expect(inbox.read(UID)).toMatchObject([{ choice: 'win_1' }]);
+});
+
+test('the first tap on a replaced pair counts, and does not answer the new pair', async () => {
+  const { widget, inbox, ofType, texts, press } = install();
+  const offers = offersOf(1);
+  await widget.show(widgetFace(offers, look));
+  const staleButtons = ofType('Button');
+
+  jest.advanceTimersByTime(1000);
+  await widget.show(widgetFace(offersOf(5), look));
+  staleButtons.forEach(press);
+  await widget.collect();
+  expect(inbox.read(UID)).toMatchObject([{ id: offers[0].duel.id, choice: 'win_1' }]);
+  expect(texts()).toContain('1 of 5');
+});
+
+test('a tap made while earlier answers are written to the inbox is kept', async () => {
+  const { widget, inbox, ofType, press } = install();
+  await widget.show(widgetFace(offersOf(2), look));
+  press(ofType('Button')[0]);
+
+  const { add } = inbox;
+  jest.spyOn(inbox, 'add').mockImplementationOnce((answer) => {
+    add(answer);
+    press(ofType('Button')[0]);
+  });
+  await widget.show(widgetFace(offersOf(5), look));
+  expect(inbox.read(UID)).toHaveLength(2);
+});
+
+test('the signed-out widget holds nothing of the account', async () => {
+  const { widget, stored } = install();
+  await widget.show(widgetFace(offersOf(5), look));
+  await widget.show(signedOutFace(look));
+  expect(stored()).toEqual(signedOutFace(look));
+});
+
+test('a game that is in several pairs has its cover in each', async () => {
+  const { widget, stored } = install();
+  await widget.show(widgetFace([...offersOf(1), ...offersOf(1)], look));
+  const covers = stored().pairs.flatMap(({ sides }) => sides.map(({ cover }) => cover?.ratio));
+  expect(covers).toEqual([0.75, 0.75, 0.75, 0.75]);
 });
 
 test('games without a cover keep their titles, and the props stay fit for a property list', async () => {
