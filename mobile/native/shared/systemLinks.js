@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 export function receiveSystemLinks(links) {
   function take() {
     const url = Linking.getLinkingURL();
+    if (!url) return;
     Linking.clearInitialURL();
     links.open(url);
   }

@@ -36,3 +36,22 @@ test('the link that started the app is still held when a provider’s sign-in re
   emit(Linking);
   expect(links.held()).toBe(linkTo.search('okami'));
 });
+
+test('a link that arrives between the first render and the subscription is followed', () => {
+  const links = start(null);
+  links.held();
+  mockUrl = linkTo.results();
+  emit(AppState);
+
+  const follow = jest.fn();
+  links.subscribe(follow);
+  expect(follow.mock.calls).toEqual([[linkTo.results()]]);
+});
+
+test('a link that gave the first screen is not followed again', () => {
+  const links = start(linkTo.results());
+  links.held();
+  const follow = jest.fn();
+  links.subscribe(follow);
+  expect(follow).not.toHaveBeenCalled();
+});

@@ -27,19 +27,27 @@ export const pathOf = (url) => url.replace(/^\w+:\/*/, '/');
  */
 export function createLinks() {
   let held = null;
+  let isHeldUnread = false;
   const listeners = new Set();
 
   return {
     open(url) {
       if (!url || url.startsWith(SIGN_IN_RETURN)) return;
-      if (listeners.size === 0) held = url;
+      if (listeners.size === 0) {
+        held = url;
+        isHeldUnread = true;
+      }
       listeners.forEach((listener) => listener(url));
     },
 
-    held: () => held,
+    held() {
+      isHeldUnread = false;
+      return held;
+    },
 
-    /** The listener takes over: the held link is forgotten, and later ones go straight to it. */
+    /** The listener gets every later link, and one that has arrived since the last `held` call. */
     subscribe(listener) {
+      if (held && isHeldUnread) listener(held);
       held = null;
       listeners.add(listener);
       return () => listeners.delete(listener);
