@@ -21,9 +21,13 @@ export class ApiFailure extends Error {
   }
 }
 
+/** React Native on Android reports OkHttp's call timeout as a network error with this text. */
+const isTimeout = ({ code, request }) =>
+  code === 'ETIMEDOUT' || (code === 'ERR_NETWORK' && request?.responseText === 'timeout');
+
 function kindOf(error) {
   if (isCancel(error)) return 'cancelled';
-  if (error.code === 'ETIMEDOUT') return 'timeout';
+  if (isTimeout(error)) return 'timeout';
   const status = error.response?.status;
   if (!status) return 'offline';
   if (status === 401) return 'unauthorized';
