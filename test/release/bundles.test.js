@@ -1,33 +1,53 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { test } from 'node:test';
+import { before, describe, test } from 'node:test';
+import { fonts } from '@laurel/mobile/src/theme/tokens.js';
 import { expo, MOBILE, scratchFolder } from './expo.js';
 
-/** The repository's own files in a release bundle, by their paths from its root. */
-async function bundledFiles(platform) {
-  const output = await scratchFolder();
-  // Hermes's compiler is not built for every machine, and it adds no file to a bundle.
-  const flags = ['--platform', platform, '--source-maps', '--no-bytecode', '--output-dir', output];
-  await expo(MOBILE, ['export', ...flags]);
-  const map = (await readdir(output, { recursive: true })).find((name) => name.endsWith('.map'));
-  const { sources } = JSON.parse(await readFile(path.join(output, map), 'utf8'));
-  return sources.filter((source) => !source.includes('/node_modules/'));
+// The Hermes compiler ships for macOS, and for x64 elsewhere.
+const HAS_HERMES_COMPILER = process.platform === 'darwin' || process.arch === 'x64';
+
+/** Exports a release bundle. `sources` are paths from the repository's root. */
+async function exportBundle(platform) {
+  const outputDirectory = await scratchFolder();
+  const flags = ['--platform', platform, '--source-maps', '--dump-assetmap'];
+  if (!HAS_HERMES_COMPILER) flags.push('--no-bytecode');
+  await expo(MOBILE, ['export', ...flags, '--output-dir', outputDirectory]);
+
+  const outputFiles = await readdir(outputDirectory, { recursive: true });
+  const readJson = async (name) => JSON.parse(await readFile(path.join(outputDirectory, name)));
+  const { sources } = await readJson(outputFiles.find((name) => name.endsWith('.map')));
+  return { outputFiles, sources, assets: Object.values(await readJson('assetmap.json')) };
 }
 
-for (const [platform, other] of [
+for (const [platform, otherPlatform] of [
   ['ios', 'android'],
   ['android', 'ios'],
 ]) {
-  test(`the ${platform} release bundle holds the app and nothing from dev/`, async () => {
-    const files = await bundledFiles(platform);
+  describe(`the ${platform} release bundle`, () => {
+    let bundle;
+    before(async () => {
+      bundle = await exportBundle(platform);
+    });
 
-    assert.ok(files.includes('/mobile/src/App.jsx'));
-    assert.ok(files.includes(`/mobile/native/${platform}/DuelWidget.jsx`));
-    const stray = new RegExp(`^/(dev|test|bench|server|mobile/test|mobile/native/${other})/`);
-    assert.deepEqual(
-      files.filter((file) => stray.test(file)),
-      [],
-    );
+    test('holds the app and nothing from dev/', () => {
+      assert.ok(bundle.sources.includes('/mobile/src/App.jsx'));
+      assert.ok(bundle.sources.includes(`/mobile/native/${platform}/DuelWidget.jsx`));
+      const stray = new RegExp(`^/(dev|test|bench|server|mobile/(test|native/${otherPlatform}))/`);
+      assert.deepEqual(
+        bundle.sources.filter((source) => stray.test(source)),
+        [],
+      );
+    });
+
+    test('holds only the theme’s fonts', () => {
+      const bundledFonts = bundle.assets.filter(({ type }) => ['ttf', 'otf'].includes(type));
+      assert.deepEqual(bundledFonts.map(({ name }) => name).sort(), Object.values(fonts).sort());
+    });
+
+    test('compiles to Hermes bytecode', { skip: !HAS_HERMES_COMPILER }, () => {
+      assert.ok(bundle.outputFiles.some((name) => name.endsWith('.hbc')));
+    });
   });
 }
