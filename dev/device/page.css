@@ -18,3 +18,19 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone's window never scrolls. The hidden toast container would add overflow below it. */
+#root {
+  overflow: clip;
+}
+
+/* Scrolls a focused control clear of the floating bar. */
+main * {
+  scroll-padding-bottom: 100px;
+}
+
+/* The default focus ring is invisible on a light gradient button. */
+:where(:focus-visible) {
+  outline: 2px solid white;
+  outline-offset: 2px;
+}

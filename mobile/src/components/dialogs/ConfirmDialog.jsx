@@ -24,9 +24,16 @@ export function ConfirmDialog({
   return (
     <Overlay visible={visible} label={title} placement="center" maxWidth={360} onClose={cancel}>
       <ScrollView alwaysBounceVertical={false}>
-        <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+        {/* Takes the initial keyboard focus, so that a repeated Enter cannot confirm. */}
+        <View tabIndex={0} style={styles.header}>
+          <Dialog.Title maxFontSizeMultiplier={1.5} style={styles.title}>
+            {title}
+          </Dialog.Title>
+        </View>
         <Dialog.Content>
-          <Text tone="muted">{message}</Text>
+          <Text tone="muted" maxFontSizeMultiplier={1.5}>
+            {message}
+          </Text>
           <View style={styles.actions}>
             <Button
               kind={danger ? 'danger' : 'gradient'}
@@ -49,12 +56,14 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
+  header: { margin: space.xl, marginBottom: space.sm },
   title: {
     ...typeScale.title,
     fontSize: 21,
     lineHeight: 27,
-    marginTop: space.xl,
-    marginBottom: space.sm,
+    marginTop: 0,
+    marginBottom: 0,
+    marginHorizontal: 0,
   },
   actions: { gap: space.sm, marginTop: space.xl },
 });
