@@ -26,7 +26,7 @@ test('winning every match against 30 games narrows the range to No. 1', async ({
   await expect(page.getByText('Between No. 1 and No. 31')).toBeVisible();
   await expectAccessible(page);
   await pick(page, WIN);
-  await expect(page.getByText(/Between No\. 1 and No\. 1[56]$/)).toBeVisible();
+  await expect(page.getByText(/Between No\.\s1 and No\.\s1[56]$/)).toBeVisible();
   await finishSeries(page, () => WIN);
 
   await expect(heading(page, 'Placed at No. 1')).toBeVisible();
