@@ -23,7 +23,9 @@ export function Pane({ label, placement, maxWidth, onClose, children }) {
     // Flattened away, the frame would not hear VoiceOver's escape gesture.
     <View collapsable={false} style={[styles.frame, frame]} onAccessibilityEscape={onClose}>
       <Reveal rise={32} style={[styles.pane, { maxWidth }]}>
-        <Glass style={styles.glass}>{children}</Glass>
+        <Glass blurred style={styles.glass}>
+          {children}
+        </Glass>
       </Reveal>
       <Reveal style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
         <Pressable

@@ -22,7 +22,7 @@ export function FloatingBar({ style, children }) {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  fade: { height: space.xl + space.md, pointerEvents: 'none' },
+  fade: { height: space.xl, pointerEvents: 'none' },
   controls: {
     width: '100%',
     maxWidth: layout.column,
@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginTop: -space.md,
     paddingHorizontal: space.md,
   },
 });
