@@ -1,18 +1,21 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectSettings } from '../../store/account/selectors.js';
-import { selectPlatformsById } from '../../store/catalogue/selectors.js';
+import { selectPlatforms, selectPlatformsById } from '../../store/catalogue/selectors.js';
 import { preferencesChanged, selectPreferences } from '../../store/preferences.js';
 
 const SUGGESTED = 4;
 
-function commonestPlatformIds(games) {
+/** Ties keep the order of `platforms`, which is by popularity in the catalogue. */
+function getCommonPlatformIds(games, platforms) {
   const counts = new Map();
   for (const { platformIds } of games) {
     for (const id of platformIds) counts.set(id, (counts.get(id) ?? 0) + 1);
   }
-  return [...counts.keys()]
-    .sort((a, b) => counts.get(b) - counts.get(a) || a - b)
+  return platforms
+    .map(({ id }) => id)
+    .filter((id) => counts.has(id))
+    .sort((a, b) => counts.get(b) - counts.get(a))
     .slice(0, SUGGESTED);
 }
 
@@ -24,6 +27,7 @@ export function usePlatformFilter(games) {
   const dispatch = useDispatch();
   const chosen = useSelector((state) => selectPreferences(state).platformFilter);
   const ownedIds = useSelector((state) => selectSettings(state).platformIds);
+  const platforms = useSelector(selectPlatforms);
   const platformsById = useSelector(selectPlatformsById);
 
   return useMemo(() => {
@@ -31,7 +35,10 @@ export function usePlatformFilter(games) {
     const isAvailable = chosen === 'mine' ? hasOwned : chosen in platformsById;
     const value = isAvailable ? chosen : 'all';
     const wantedIds = value === 'mine' ? ownedIds : [value];
-    const offeredIds = new Set([...(hasOwned ? ownedIds : commonestPlatformIds(games)), value]);
+    const offeredIds = new Set([
+      ...(hasOwned ? ownedIds : getCommonPlatformIds(games, platforms)),
+      value,
+    ]);
     const choose = (platformFilter) => dispatch(preferencesChanged({ platformFilter }));
 
     return {
@@ -43,5 +50,5 @@ export function usePlatformFilter(games) {
       choose,
       clear: () => choose('all'),
     };
-  }, [chosen, dispatch, games, ownedIds, platformsById]);
+  }, [chosen, dispatch, games, ownedIds, platforms, platformsById]);
 }
