@@ -50,7 +50,7 @@ test('it takes two picks, and unpicking one renumbers the rest', async ({
   await openApp();
   await expect(button(page, 'Pick 2 games to continue')).toBeDisabled();
   await tile(page, first).click();
-  await expect(button(page, 'Pick 1 game to continue')).toBeDisabled();
+  await expect(button(page, 'Pick 1 more game')).toBeDisabled();
 
   await tile(page, second).press('Space');
   await tile(page, third).press('Enter');

@@ -123,3 +123,12 @@ test('platform chips narrow the list, and one with no match offers to clear', as
   await press(page, /clear/i);
   await shownNames(page).toEqual(NEWEST_FIRST);
 });
+
+test('a removal made offline is counted as waiting to sync', async ({ page, context, openApp }) => {
+  await openApp(waitingFor(NEWEST_FIRST), '/waiting');
+  await shownNames(page).toEqual(NEWEST_FIRST);
+  await context.setOffline(true);
+  await press(page, 'Remove Celeste');
+
+  await expect(page.getByTestId('sync-status')).toHaveText('1 change waiting to sync');
+});

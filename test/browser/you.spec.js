@@ -155,3 +155,16 @@ test('nothing is clipped at 320 px in Spanish', async ({ page, openApp }) => {
   await expect(button(page, 'Continuar de forma anónima')).toBeInViewport({ ratio: 1 });
   expect(await clippedOn(page)).toEqual([]);
 });
+
+test('a setting changed offline is counted as waiting to sync', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp(rankedInOrder(firstIds(3)), '/you');
+  await page.getByTestId('game-count').waitFor();
+  await context.setOffline(true);
+  await choose(page, 'Rose');
+
+  await expect(page.getByTestId('sync-status')).toHaveText('1 change waiting to sync');
+});

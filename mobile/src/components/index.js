@@ -45,6 +45,7 @@ export { Gradient } from './surfaces/Gradient.jsx';
 export { Panel } from './surfaces/Panel.jsx';
 export { Reveal } from './surfaces/Reveal.jsx';
 export { StatTile } from './surfaces/StatTile.jsx';
+export { TileRow } from './surfaces/TileRow.jsx';
 export { Heading } from './text/Heading.jsx';
 export { Icon } from './text/Icon.jsx';
 export { SectionTitle } from './text/SectionTitle.jsx';

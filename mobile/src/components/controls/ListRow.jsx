@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/index.js';
+import { space, useHasLargeText } from '../../theme/index.js';
 import { Icon } from '../text/Icon.jsx';
 import { Text } from '../text/Text.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -21,6 +21,12 @@ export function ListRow({
   ...rest
 }) {
   const Row = onPress ? Touchable : View;
+  const hasLargeText = useHasLargeText();
+  const valueText = value != null && (
+    <Text preset="caption" tone="muted" style={!hasLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <Row {...rest} {...(onPress && { onPress })} style={[styles.row, style]}>
       {icon && <Icon name={icon} tone={tone} />}
@@ -31,12 +37,9 @@ export function ListRow({
             {caption}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
-      {value != null && (
-        <Text preset="caption" tone="muted" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {trailing}
       {chevron && <Icon name="chevron-right" tone={tone} style={styles.chevron} />}
     </Row>

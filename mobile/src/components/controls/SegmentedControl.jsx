@@ -28,5 +28,5 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: 5 },
   track: { position: 'absolute', inset: 0, borderRadius: radius.pill, borderWidth: 1 },
-  segment: { flexGrow: 1 },
+  segment: { flexGrow: 1, flexShrink: 1 },
 });

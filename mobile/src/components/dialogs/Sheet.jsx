@@ -19,11 +19,17 @@ export function Sheet({ visible, title, caption, leading, flush, onClose, childr
       <View style={styles.header}>
         {leading}
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} preset="title" numberOfLines={3}>
+          <Text
+            role="heading"
+            aria-level={2}
+            preset="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </Text>
           {Boolean(caption) && (
-            <Text preset="caption" tone="muted">
+            <Text preset="caption" tone="muted" maxFontSizeMultiplier={1.5}>
               {caption}
             </Text>
           )}

@@ -21,7 +21,7 @@ export function Notice({ kind = 'info', icon, message, action, trailing, style, 
       style={[styles.notice, { backgroundColor: colors.panel, borderColor }, style]}
     >
       <Icon name={icon ?? KINDS[kind].icon} size={20} tone={tone} />
-      <Text tone={tone} style={styles.message}>
+      <Text tone={tone} maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {trailing}

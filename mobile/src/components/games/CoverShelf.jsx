@@ -7,11 +7,14 @@ import { Cover } from './Cover.jsx';
 const PLACES = [3, 1, 0, 2, 4];
 const WIDTHS = [10, 7.5, 7.5, 5.5, 5.5];
 
-/** A picture of up to five covers standing on a shelf. It is decoration, so it is not read out. */
-export function CoverShelf({ games, style }) {
+/**
+ * Up to five covers on a shelf, hidden from screen readers as decoration.
+ * `isLoading` draws placeholders in the empty slots, for covers that are still to arrive.
+ */
+export function CoverShelf({ games, isLoading, style }) {
   const { colors } = useTheme();
   const clear = withAlpha(colors.primary, 0);
-  const gap = { backgroundColor: colors.panel, borderColor: colors.border };
+  const placeholderColors = { backgroundColor: colors.panel, borderColor: colors.border };
   return (
     <View aria-hidden style={style}>
       <View style={styles.covers}>
@@ -20,7 +23,7 @@ export function CoverShelf({ games, style }) {
             {games[place] ? (
               <Cover game={games[place]} align="bottom" />
             ) : (
-              <View style={[styles.gap, gap]} />
+              isLoading && <View style={[styles.placeholder, placeholderColors]} />
             )}
           </View>
         ))}
@@ -32,6 +35,6 @@ export function CoverShelf({ games, style }) {
 
 const styles = StyleSheet.create({
   covers: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  gap: { aspectRatio: layout.coverRatio, borderWidth: 1 },
+  placeholder: { aspectRatio: layout.coverRatio, borderWidth: 1 },
   board: { height: 2, marginTop: space.sm, borderRadius: radius.pill },
 });

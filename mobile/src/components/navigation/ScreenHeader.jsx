@@ -24,7 +24,11 @@ export function ScreenHeader({ title, subtitle, onBack, backLabel, actions, styl
         </View>
         {actions}
       </View>
-      {Boolean(subtitle) && <Text tone="muted">{subtitle}</Text>}
+      {Boolean(subtitle) && (
+        <Text tone="muted" maxFontSizeMultiplier={1.5}>
+          {subtitle}
+        </Text>
+      )}
     </View>
   );
 }
@@ -36,6 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: space.xs,
   },
   back: { marginLeft: -space.sm },

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { record } from '../../store/account/record.js';
 import { gamesSeen } from '../../store/catalogue/games.js';
-import { layout, space } from '../../theme/index.js';
+import { layout, space, useHasLargeText } from '../../theme/index.js';
 import { Button } from '../controls/Button.jsx';
 import { EmptyState } from '../feedback/EmptyState.jsx';
 import { Screen } from '../navigation/Screen.jsx';
@@ -16,7 +16,6 @@ import { PickSkeleton } from './PickSkeleton.jsx';
 import { PickTile } from './PickTile.jsx';
 import { useStarterGames } from './useStarterGames.js';
 
-const COLUMNS = 3;
 const PAGE = 60;
 /** A tile keeps this much room for its ring, so the grid is wider by it and the art lines up. */
 const RING_ROOM = 7;
@@ -36,7 +35,8 @@ export function GamePicker({ source, minimum, labelFor, onAdded, ...screenProps 
   const [picks, setPicks] = useState([]);
   const [limit, setLimit] = useState(PAGE);
   const shown = useMemo(() => games.slice(0, limit), [games, limit]);
-  const coverSize = useColumnWidth() / COLUMNS > WIDEST_LIST_COVER ? 'full' : 'list';
+  const columnCount = useHasLargeText() ? 2 : 3;
+  const coverSize = useColumnWidth() / columnCount > WIDEST_LIST_COVER ? 'full' : 'list';
   const padding = {
     paddingHorizontal: layout.gutter - RING_ROOM,
     paddingBottom: useBarClearance(),
@@ -83,11 +83,12 @@ export function GamePicker({ source, minimum, labelFor, onAdded, ...screenProps 
     );
   }
 
+  const promptKey = picks.length > 0 ? 'onboarding.pickMore' : 'onboarding.pickFirst';
   const footer = (
     <Button
       kind={missing > 0 ? 'quiet' : 'gradient'}
       disabled={missing > 0}
-      label={missing > 0 ? t('onboarding.pickMore', { count: missing }) : labelFor(picks.length)}
+      label={missing > 0 ? t(promptKey, { count: missing }) : labelFor(picks.length)}
       onPress={add}
     />
   );
@@ -106,7 +107,7 @@ export function GamePicker({ source, minimum, labelFor, onAdded, ...screenProps 
       <FlashList
         testID="pick-grid"
         data={shown}
-        numColumns={COLUMNS}
+        numColumns={columnCount}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
           <PickTile

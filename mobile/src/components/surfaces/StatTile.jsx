@@ -4,7 +4,7 @@ import { space } from '../../theme/index.js';
 import { Text } from '../text/Text.jsx';
 import { Panel } from './Panel.jsx';
 
-/** A figure over its name. Tiles in a row share its width. */
+/** A figure over its name, for a `TileRow`. */
 export function StatTile({ value, label, style, ...viewProps }) {
   return (
     <Panel accessible {...viewProps} style={[styles.tile, style]}>
@@ -17,7 +17,7 @@ export function StatTile({ value, label, style, ...viewProps }) {
       >
         {typeof value === 'number' ? formatNumber(value) : value}
       </Text>
-      <Text preset="caption" tone="muted" center>
+      <Text preset="caption" tone="muted" center maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Panel>
@@ -25,5 +25,5 @@ export function StatTile({ value, label, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, paddingHorizontal: space.xs, paddingVertical: space.md },
+  tile: { flexGrow: 1, paddingHorizontal: space.xs, paddingVertical: space.md },
 });

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../components/index.js';
-import { space } from '../../theme/index.js';
+import { space, useHasLargeText } from '../../theme/index.js';
 
 export function Fact({ icon, title, message, style }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.fact, style]}>
-      <Icon name={icon} tone="accent" />
+      {!hasLargeText && <Icon name={icon} tone="accent" />}
       <View style={styles.words}>
         <Text role="heading" aria-level={3} preset="subtitle">
           {title}

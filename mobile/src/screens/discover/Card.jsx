@@ -12,11 +12,12 @@ import {
   Touchable,
   useGameFacts,
 } from '../../components/index.js';
-import { layout, space } from '../../theme/index.js';
+import { layout, space, useHasLargeText } from '../../theme/index.js';
 import { Reason } from './Reason.jsx';
 import { useCardActions } from './useCardActions.js';
 
 export const COVER_WIDTH = 96;
+const LARGE_TEXT_COVER_WIDTH = 56;
 const ROOM_FOR_ICONS = 375;
 
 export const Card = memo(function Card({ card, style }) {
@@ -25,6 +26,7 @@ export const Card = memo(function Card({ card, style }) {
   const facts = useGameFacts(game);
   const { open, place, keep, dismiss } = useCardActions(card);
   const isNarrow = useWindowDimensions().width < ROOM_FOR_ICONS;
+  const coverWidth = useHasLargeText() ? LARGE_TEXT_COVER_WIDTH : COVER_WIDTH;
 
   return (
     <Reveal testID="card" role="group" aria-label={game.name} style={style}>
@@ -36,12 +38,18 @@ export const Card = memo(function Card({ card, style }) {
       >
         <Panel style={styles.card}>
           <Touchable onPress={open} style={styles.summary}>
-            <Cover game={game} width={COVER_WIDTH} />
+            <Cover game={game} width={coverWidth} />
             <View style={styles.words}>
-              <Text testID="game-name" preset="title" numberOfLines={3} style={styles.name}>
+              <Text
+                testID="game-name"
+                preset="title"
+                numberOfLines={5}
+                maxFontSizeMultiplier={1.5}
+                style={styles.name}
+              >
                 {game.name}
               </Text>
-              <Text preset="caption" tone="muted">
+              <Text preset="caption" tone="muted" maxFontSizeMultiplier={1.5}>
                 {facts}
               </Text>
               <Reason because={because} style={styles.reason} />

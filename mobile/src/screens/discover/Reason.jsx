@@ -14,7 +14,7 @@ export function Reason({ because, style }) {
     }),
   );
   return (
-    <Text testID="reason" tone="accent" style={style}>
+    <Text testID="reason" tone="accent" maxFontSizeMultiplier={1.5} style={style}>
       {sentence}
     </Text>
   );

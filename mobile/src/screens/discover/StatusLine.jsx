@@ -16,7 +16,11 @@ export function StatusLine({ problem, retryAt, style }) {
   const { navigate } = useNavigation();
   const hasPlatforms = useSelector((state) => selectSettings(state).platformIds.length > 0);
   const countdown = problem !== 'offline' && retryAt !== null && (
-    <Countdown until={retryAt} format={(seconds) => t('discover.seconds', { seconds })} />
+    <Countdown
+      maxFontSizeMultiplier={1.5}
+      until={retryAt}
+      format={(seconds) => t('discover.seconds', { seconds })}
+    />
   );
 
   return (
@@ -30,7 +34,7 @@ export function StatusLine({ problem, retryAt, style }) {
         />
       ) : (
         <>
-          <Text tone="muted" style={styles.words}>
+          <Text tone="muted" maxFontSizeMultiplier={1.5} style={styles.words}>
             {t('discover.subtitle')}
           </Text>
           <Chip

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { CoverShelf, Screen, StatTile } from '../../components/index.js';
+import { CoverShelf, Screen, StatTile, TileRow } from '../../components/index.js';
 import { selectAccount, selectGameCount, selectRows } from '../../store/account/selectors.js';
 import { space } from '../../theme/index.js';
 import { ExportCard } from './ExportCard.jsx';
@@ -23,11 +23,11 @@ export function ExportScreen({ navigation }) {
       onBack={navigation.goBack}
     >
       {topGames.length > 0 && <CoverShelf games={topGames} style={styles.shelf} />}
-      <View style={styles.tiles}>
-        <StatTile value={gameCount} label={t('transfer.export.games')} />
+      <TileRow>
+        <StatTile value={gameCount} label={t('you.games', { count: gameCount })} />
         <StatTile value={Object.keys(waiting).length} label={t('common.tabs.waiting')} />
-        <StatTile value={duelCount} label={t('transfer.export.duels')} />
-      </View>
+        <StatTile value={duelCount} label={t('you.duels', { count: duelCount })} />
+      </TileRow>
       <ExportCard format="csv" icon="podium-gold" kind="gradient" />
       <ExportCard format="json" icon="history" kind="quiet" />
     </Screen>
@@ -36,5 +36,4 @@ export function ExportScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   shelf: { marginTop: space.sm, marginBottom: space.xs },
-  tiles: { flexDirection: 'row', gap: space.sm },
 });

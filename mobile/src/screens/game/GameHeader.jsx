@@ -7,7 +7,7 @@ import { selectPlatforms } from '../../store/catalogue/selectors.js';
 import { space } from '../../theme/index.js';
 
 const LONG_NAME = 24;
-const COVER_SHARE = 0.57;
+export const COVER_SHARE = 0.57;
 
 /** The cover, title and facts. The player's own platforms are lit, and come first. */
 export function GameHeader({ game }) {
@@ -30,7 +30,7 @@ export function GameHeader({ game }) {
         {game.name}
       </Heading>
       <Text tone="muted" center>
-        {facts.filter(Boolean).join(' · ')}
+        {facts.filter(Boolean).join('\u00a0· ')}
       </Text>
       <View style={styles.platforms}>
         {platforms.map((platform) => (

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Skeleton } from '../../components/index.js';
-import { space } from '../../theme/index.js';
+import { Button, EmptyState, Skeleton, useColumnWidth } from '../../components/index.js';
+import { layout, space } from '../../theme/index.js';
+import { COVER_SHARE } from './GameHeader.jsx';
 
 /** A game that the phone does not have: on its way, unreachable, or not in the catalogue. */
 export function MissingGame({ failure, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const coverWidth = useColumnWidth() * COVER_SHARE;
 
   if (failure === 'refused') {
     return (
@@ -17,6 +19,7 @@ export function MissingGame({ failure, onRetry }) {
         message={t('game.unknown.message')}
       >
         <Button
+          icon="magnify"
           label={t('common.tabs.search')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
         />
@@ -30,13 +33,13 @@ export function MissingGame({ failure, onRetry }) {
         title={t('game.unreachable.title')}
         message={t('game.unreachable.message')}
       >
-        <Button label={t('common.retry')} onPress={onRetry} />
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     );
   }
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.loading}>
-      <Skeleton width={204} height={272} />
+      <Skeleton width={coverWidth} height={coverWidth / layout.coverRatio} rounded={0} />
       <Skeleton width={220} height={32} />
       <Skeleton width={260} height={18} />
     </View>

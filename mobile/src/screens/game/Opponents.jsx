@@ -6,9 +6,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Cover, Text, Touchable } from '../../components/index.js';
 import { selectRows } from '../../store/account/selectors.js';
-import { layout, space } from '../../theme/index.js';
+import { layout, space, useHasLargeText } from '../../theme/index.js';
 
-const COVER_WIDTH = 76;
+const COVER_WIDTH = 84;
+const LARGE_TEXT_COVER_WIDTH = 126;
 
 const selectOpponents = createSelector(
   [selectRows, (state) => state.account.wins, (_, gameId) => gameId],
@@ -22,15 +23,16 @@ const selectOpponents = createSelector(
 function Shelf({ title, rows, testID }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const width = useHasLargeText() ? LARGE_TEXT_COVER_WIDTH : COVER_WIDTH;
   if (rows.length === 0) return null;
 
   const renderItem = ({ item: { gameId, game, position } }) => (
-    <Touchable onPress={() => navigation.push('Game', { gameId })} style={styles.opponent}>
-      <Cover game={game} align="bottom" width={COVER_WIDTH} />
-      <Text preset="caption" weight="semibold" style={styles.position}>
+    <Touchable onPress={() => navigation.push('Game', { gameId })} style={{ width }}>
+      <Cover game={game} align="bottom" />
+      <Text preset="caption" weight="semibold" maxFontSizeMultiplier={1.5} style={styles.position}>
         {t('common.position', { position })}
       </Text>
-      <Text preset="caption" tone="muted" numberOfLines={2}>
+      <Text preset="caption" tone="muted" numberOfLines={3} maxFontSizeMultiplier={1.5}>
         {game.name}
       </Text>
     </Touchable>
@@ -69,6 +71,5 @@ const styles = StyleSheet.create({
   shelf: { gap: space.sm, marginTop: space.sm },
   list: { marginHorizontal: -layout.gutter },
   items: { gap: space.md, paddingHorizontal: layout.gutter },
-  opponent: { width: COVER_WIDTH },
   position: { marginTop: space.xs },
 });

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { StatTile, Text } from '../../components/index.js';
-import { space } from '../../theme/index.js';
+import { StatTile, Text, TileRow } from '../../components/index.js';
 
 const NONE = '–';
 
@@ -9,7 +7,7 @@ export function Standing({ entry, position }) {
   const { t } = useTranslation();
   return (
     <>
-      <View style={styles.tiles}>
+      <TileRow>
         <StatTile
           testID="game-position"
           label={t('game.position')}
@@ -17,7 +15,7 @@ export function Standing({ entry, position }) {
         />
         <StatTile testID="game-elo" label={t('game.elo')} value={String(Math.round(entry.elo))} />
         <StatTile testID="game-duels" label={t('game.duels')} value={entry.duels} />
-      </View>
+      </TileRow>
       {entry.state !== 'ranked' && (
         <Text preset="caption" tone="muted" center>
           {t(`game.state.${entry.state}`)}
@@ -26,7 +24,3 @@ export function Standing({ entry, position }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
-});

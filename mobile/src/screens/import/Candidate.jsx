@@ -31,14 +31,19 @@ export function Candidate({ game, chosen, onPress, style }) {
           size={18}
           tone={chosen ? 'accent' : 'muted'}
         />
-        <Text preset="label" tone={chosen ? 'accent' : 'default'} style={styles.year}>
+        <Text
+          preset="label"
+          tone={chosen ? 'accent' : 'default'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.year}
+        >
           {year}
         </Text>
       </View>
-      <Text preset="caption" numberOfLines={4}>
+      <Text preset="caption" numberOfLines={4} maxFontSizeMultiplier={1.3}>
         {game.name}
       </Text>
-      <Text preset="small" tone="muted" numberOfLines={2}>
+      <Text preset="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {platforms.join(', ')}
       </Text>
     </Touchable>

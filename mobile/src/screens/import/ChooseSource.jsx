@@ -22,7 +22,11 @@ export function ChooseSource({ problem, onPickFile, onPaste, onBack }) {
 
   return (
     <Screen scroll title={t('transfer.import.title')} onBack={onBack}>
-      <CoverShelf games={starterIds.slice(0, 5).map((id) => pool[id])} style={styles.shelf} />
+      <CoverShelf
+        isLoading={starterIds.length === 0}
+        games={starterIds.slice(0, 5).map((id) => pool[id])}
+        style={styles.shelf}
+      />
       <View style={styles.pitch}>
         <Text role="heading" aria-level={2} preset="figure" center>
           {t('transfer.import.heading')}

@@ -17,6 +17,7 @@ export function Field({ label, style, ...inputProps }) {
       aria-label={label}
       autoCorrect={false}
       spellCheck={false}
+      maxFontSizeMultiplier={1.5}
       keyboardAppearance="dark"
       selectionColor={colors.primary}
       placeholderTextColor={colors.outline}

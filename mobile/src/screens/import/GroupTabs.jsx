@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { StatTile, Touchable } from '../../components/index.js';
-import { radius, space } from '../../theme/index.js';
+import { StyleSheet } from 'react-native';
+import { StatTile, TileRow, Touchable } from '../../components/index.js';
+import { radius } from '../../theme/index.js';
 
 const GROUPS = ['matched', 'toConfirm', 'notFound'];
 
@@ -15,7 +15,7 @@ function countOf(rows) {
 export function GroupTabs({ rows, selected, onSelect, style }) {
   const { t } = useTranslation();
   return (
-    <View role="tablist" style={[styles.tabs, style]}>
+    <TileRow role="tablist" style={style}>
       {GROUPS.map((group) => (
         <Touchable
           key={group}
@@ -32,11 +32,10 @@ export function GroupTabs({ rows, selected, onSelect, style }) {
           />
         </Touchable>
       ))}
-    </View>
+    </TileRow>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', gap: space.sm },
-  tab: { flex: 1, flexDirection: 'row', borderRadius: radius.panel },
+  tab: { flexGrow: 1, borderRadius: radius.panel },
 });

@@ -7,6 +7,7 @@ import {
   Screen,
   StatTile,
   Text,
+  TileRow,
   useAnnouncement,
 } from '../../components/index.js';
 import { space } from '../../theme/index.js';
@@ -16,45 +17,42 @@ export function Imported({ plan: { played, waiting }, navigation }) {
   const { t } = useTranslation();
   useAnnouncement(t('transfer.done.title'));
   const games = [...played, ...waiting].filter(({ coverImageId }) => coverImageId);
+  const startPlacements = {
+    icon: 'sword-cross',
+    label: t('transfer.done.place'),
+    onPress: () => navigation.replace('Series', { pending: true }),
+  };
+  const openWaitingList = {
+    icon: 'bookmark',
+    label: t('transfer.done.seeWaiting'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Waiting' }),
+  };
+  const footer = <Button {...(played.length > 0 ? startPlacements : openWaitingList)} />;
 
   return (
-    <Screen scroll onBack={navigation.goBack}>
+    <Screen scroll onBack={navigation.goBack} footer={footer}>
       <View style={styles.summary}>
         <CoverShelf games={games} />
         <Heading center>{t('transfer.done.title')}</Heading>
-        <View style={styles.tiles}>
+        <TileRow>
           {played.length > 0 && (
             <StatTile value={played.length} label={t('transfer.done.played')} />
           )}
           {waiting.length > 0 && (
             <StatTile value={waiting.length} label={t('transfer.done.waiting')} />
           )}
-        </View>
+        </TileRow>
         {played.length > 0 && (
           <Text tone="muted" center>
             {t('transfer.done.message')}
           </Text>
         )}
       </View>
-      {played.length > 0 ? (
-        <Button
-          icon="sword-cross"
-          label={t('transfer.done.place')}
-          onPress={() => navigation.replace('Series', { pending: true })}
-        />
-      ) : (
-        <Button
-          icon="bookmark"
-          label={t('transfer.done.seeWaiting')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Waiting' })}
-        />
-      )}
-      <Button kind="quiet" label={t('transfer.done.later')} onPress={() => navigation.goBack()} />
+      <Button kind="text" label={t('transfer.done.later')} onPress={() => navigation.goBack()} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingBottom: space.lg },
-  tiles: { flexDirection: 'row', gap: space.sm },
+  summary: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
 });

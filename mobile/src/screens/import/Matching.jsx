@@ -20,7 +20,7 @@ export function Matching({ rows, total, onCancel }) {
   return (
     <Screen scroll title={t('transfer.import.title')} onBack={onCancel}>
       <View style={styles.progress}>
-        <CoverShelf games={found} style={styles.shelf} />
+        <CoverShelf isLoading games={found} style={styles.shelf} />
         <Text role="heading" aria-level={2} preset="figure" center>
           {title}
         </Text>

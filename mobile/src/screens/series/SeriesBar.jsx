@@ -21,7 +21,7 @@ export function SeriesBar({ title, played, onClose, onUndo }) {
     <View style={styles.bar}>
       <View style={styles.controls}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        <Text preset="subtitle" center style={styles.title}>
+        <Text preset="subtitle" center maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </Text>
         <IconButton icon="undo" label={t('common.undo')} disabled={played === 0} onPress={onUndo} />

@@ -39,7 +39,7 @@ export function SignInScreen() {
             {t('common.appName')}
           </Heading>
         </View>
-        <Text tone="muted" center style={!isShort && styles.tagline}>
+        <Text tone="muted" center maxFontSizeMultiplier={1.5} style={!isShort && styles.tagline}>
           {t('signIn.tagline')}
         </Text>
       </View>

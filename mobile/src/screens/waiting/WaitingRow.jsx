@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
@@ -15,7 +15,7 @@ import {
 import { showToast } from '../../services/toast.js';
 import { record } from '../../store/account/record.js';
 import { selectPosition } from '../../store/account/selectors.js';
-import { layout, space } from '../../theme/index.js';
+import { layout, space, useHasLargeText } from '../../theme/index.js';
 
 const COVER_WIDTH = 72;
 
@@ -27,7 +27,7 @@ export function WaitingRow({ row: { game, gameId, addedAt }, style }) {
   const facts = useGameFacts(game);
   const { name } = game;
   // The buttons lie over the summary's margins, since a button cannot hold another.
-  const marginBottom = layout.touch * Math.max(1, useWindowDimensions().fontScale);
+  const marginBottom = layout.touch * (useHasLargeText() ? 1.5 : 1);
 
   function remove() {
     dispatch(record({ type: 'unwait', gameId }));
@@ -44,14 +44,19 @@ export function WaitingRow({ row: { game, gameId, addedAt }, style }) {
         <Touchable onPress={() => navigate('Game', { gameId })} style={styles.summary}>
           <Cover game={game} width={COVER_WIDTH} />
           <View style={[styles.words, { marginBottom }]}>
-            <Text testID="game-name" preset="subtitle" numberOfLines={3}>
+            <Text
+              testID="game-name"
+              preset="subtitle"
+              numberOfLines={5}
+              maxFontSizeMultiplier={1.5}
+            >
               {name}
             </Text>
-            <Text preset="caption" tone="muted">
+            <Text preset="caption" maxFontSizeMultiplier={1.5} tone="muted">
               {facts}
             </Text>
             {position !== undefined && (
-              <Text preset="caption" tone="accent">
+              <Text preset="caption" maxFontSizeMultiplier={1.5} tone="accent">
                 {t('waiting.ranked', { position })}
               </Text>
             )}

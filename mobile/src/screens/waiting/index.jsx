@@ -10,12 +10,13 @@ import {
   NoPlatformMatch,
   PlatformChips,
   Screen,
+  SyncStatus,
   useFocusedSelector,
   useListPadding,
   usePlatformFilter,
 } from '../../components/index.js';
 import { selectWaitingRows } from '../../store/account/selectors.js';
-import { space } from '../../theme/index.js';
+import { layout, space } from '../../theme/index.js';
 import { WaitingRow } from './WaitingRow.jsx';
 
 const renderRow = ({ item }) => <WaitingRow row={item} style={styles.row} />;
@@ -33,6 +34,7 @@ export function WaitingScreen({ navigation }) {
   if (rows.length === 0) {
     return (
       <Screen scroll title={t('waiting.title')}>
+        <SyncStatus />
         <EmptyState
           icon="bookmark-outline"
           title={t('waiting.empty')}
@@ -58,6 +60,7 @@ export function WaitingScreen({ navigation }) {
       actions={<IconButton icon="plus" {...search} />}
     >
       <PlatformChips filter={filter} />
+      <SyncStatus style={styles.syncStatus} />
       {shown.length === 0 ? (
         <NoPlatformMatch filter={filter} />
       ) : (
@@ -76,5 +79,6 @@ export function WaitingScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  syncStatus: { marginHorizontal: layout.gutter, marginBottom: space.sm },
   row: { marginBottom: space.sm },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ListRow, Panel, Screen, StatTile } from '../../components/index.js';
+import { ListRow, Panel, Screen, StatTile, SyncStatus, TileRow } from '../../components/index.js';
 import { formatNumber } from '../../locales/index.js';
 import { PROVIDER_NAMES } from '../../services/signIn.js';
 import {
@@ -31,13 +31,14 @@ export function YouScreen({ navigation }) {
 
   return (
     <Screen scroll title={t('common.tabs.you')} subtitle={describeSession(t, session)}>
-      <View style={styles.tiles}>
+      <TileRow style={styles.tiles}>
         <StatTile testID="game-count" value={games} label={t('you.games', { count: games })} />
         <StatTile testID="duel-count" value={duels} label={t('you.duels', { count: duels })} />
         <StatTile value={notMeasured} label={t('you.notMeasured')} />
-      </View>
+      </TileRow>
       <AccentPanel />
       <SettingsPanel onOpenPlatforms={open('Platforms')} />
+      <SyncStatus />
       <Panel flush>
         <ListRow
           icon="scale-balance"
@@ -55,5 +56,5 @@ export function YouScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
+  tiles: { marginTop: space.xs },
 });
