@@ -1,7 +1,8 @@
-import { finishSeries, pairOnScreen } from '../duels.js';
+import { finishSeries, pairOnScreen, pick } from '../duels.js';
 import { eventOf, onboarding, rankedInOrder, win } from '../events.js';
 import { firstIds, nameOf } from '../games.js';
 import { openPhone } from '../phone.js';
+import { disableLongTimeouts } from './hold.js';
 import { shapeOf } from './markedArt.js';
 
 const FOUR = firstIds(4);
@@ -29,6 +30,11 @@ async function openWidget(page) {
   await phone.covers.first().waitFor();
   await phone.page.close();
   await page.goto('/phone');
+}
+
+async function answerInWidget(page) {
+  await openWidget(page);
+  await press(page, / wins$/);
 }
 
 /**
@@ -64,6 +70,12 @@ export const SCREENS = {
     from: 'bottom',
     reach: showTop,
   },
+  'Duel, with the last result': {
+    events: PICKED,
+    path: '/duel',
+    shapes: 3,
+    reach: (page) => pick(page, 0),
+  },
   'Not measured': { events: PICKED, path: '/not-measured' },
   ...Object.fromEntries(
     FOUR.map((gameId) => [
@@ -81,6 +93,7 @@ export const SCREENS = {
   'Discover, locked': { events: [...PICKED, win(1, 2), win(3, 4)], path: '/discover' },
   Discover: { events: RANKED, path: '/discover', shapes: 2 },
   Waiting: { events: [onboarding([9]), eventOf('wait', { gameIds: FOUR })], path: '/waiting' },
+  'Search, before typing': { events: PICKED, path: '/search' },
   Search: {
     events: PICKED,
     path: '/search?q=zelda',
@@ -103,14 +116,42 @@ export const SCREENS = {
     shapes: 2,
     reach: reviewOf(['Holow Knight', 'Dark Suols', 'Final Fantsy']),
   },
+  "an import's row editor": {
+    events: PICKED,
+    path: '/import',
+    shapes: 1,
+    async reach(page) {
+      await reviewOf(['Final Fantsy'])(page);
+      await press(page, 'Search for Final Fantsy');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  'a finished import': {
+    events: PICKED,
+    path: '/import',
+    async reach(page) {
+      await reviewOf([11, 12, 13, 14].map(nameOf))(page);
+      await press(page, 'Import 4 games');
+      await page.getByText('Your games are in').waitFor();
+    },
+  },
   Export: { events: RANKED, path: '/export' },
   'the widget': { events: RANKED, shapes: 1, reach: openWidget },
+  "a widget winner's move": {
+    events: RANKED,
+    shapes: 2,
+    async reach(page) {
+      await answerInWidget(page);
+      await disableLongTimeouts(page);
+      await page.goto('/results');
+      await page.getByTestId('result-winner').waitFor();
+    },
+  },
   "the widget's results": {
     events: RANKED,
     shapes: 1,
     async reach(page) {
-      await openWidget(page);
-      await press(page, / wins$/);
+      await answerInWidget(page);
       await page.goto('/results');
       await page.getByTestId('result-summary').waitFor();
     },
