@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, useTone, withAlpha } from '../../theme/index.js';
+import { radius, space, useHasLargeText, useTheme, useTone, withAlpha } from '../../theme/index.js';
 import { Button } from '../controls/Button.jsx';
 import { Icon } from '../text/Icon.jsx';
 import { Text } from '../text/Text.jsx';
@@ -12,20 +12,37 @@ export function Notice({ kind = 'info', icon, message, action, trailing, style, 
   const { tone } = KINDS[kind];
   const color = useTone(tone);
   const borderColor = kind === 'info' ? colors.border : withAlpha(color, 0.55);
+  const isStacked = useHasLargeText() && Boolean(action);
   useAnnouncement(message);
 
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
       {...viewProps}
-      style={[styles.notice, { backgroundColor: colors.panel, borderColor }, style]}
+      style={[
+        styles.notice,
+        isStacked && styles.stacked,
+        { backgroundColor: colors.panel, borderColor },
+        style,
+      ]}
     >
       <Icon name={icon ?? KINDS[kind].icon} size={20} tone={tone} />
-      <Text tone={tone} maxFontSizeMultiplier={1.5} style={styles.message}>
+      <Text
+        tone={tone}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.message, isStacked && styles.stackedMessage]}
+      >
         {message}
       </Text>
       {trailing}
-      {action && <Button kind="text" compact {...action} style={styles.action} />}
+      {action && (
+        <Button
+          kind="text"
+          compact
+          {...action}
+          style={isStacked ? styles.stackedAction : styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -40,5 +57,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   message: { flex: 1, paddingVertical: space.md },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: space.sm },
+  // Wide enough to push the action onto its own line.
+  stackedMessage: { minWidth: '80%', paddingBottom: space.xs },
+  stackedAction: { maxWidth: '100%' },
   action: { maxWidth: '45%', marginHorizontal: -space.sm },
 });
