@@ -24,13 +24,22 @@ test('with no platforms owned, the chips offer the collection’s, and keep true
   openApp,
 }) => {
   await openApp(history());
-  await chip(page, 'Xbox 360').click();
+  await chip(page, 'Xbox One').click();
   await expectRows(page, ['No. 3, Halo 3, Down 1 place']);
   await expect(chip(page, 'My platforms')).toHaveCount(0);
 
   await chip(page, 'Top 100').click();
   await expect(page.getByTestId('top-view').getByText('Halo 3')).toBeVisible();
   await expect(page.getByText('Bloodborne')).toHaveCount(0);
+});
+
+test('among platforms with equally many games, the chips offer the most popular', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(history());
+  const chips = page.getByRole('radiogroup', { name: 'Filter by platform' }).getByRole('radio');
+  await expect(chips).toHaveText(['All platforms', 'PC', 'PS4', 'Switch', 'Xbox One']);
 });
 
 test('owned platforms are saved to the account and become the chips', async ({ page, openApp }) => {
