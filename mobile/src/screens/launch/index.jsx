@@ -2,7 +2,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Provider } from 'react-redux';
-import { useGlanceClearing } from '../../components/glance/useGlanceClearing.js';
 import { Screen } from '../../components/index.js';
 import { useSession } from '../../store/session/SessionProvider.jsx';
 import { SignedOutNavigation } from '../Navigation.jsx';
@@ -37,7 +36,6 @@ function SessionScreens() {
 /** Shows the screens that fit the session, with a way back from any rendering error. */
 export function Launch() {
   const { status, restore } = useSession();
-  useGlanceClearing();
   useEffect(() => {
     if (status !== 'opening') SplashScreen.hide();
   }, [status]);
