@@ -3,7 +3,7 @@ import storage from '@react-native-async-storage/async-storage';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { GradientText } from './device/GradientText.jsx';
 import { guardHistory } from './device/history.js';
-import { pressChoicesWithSpace } from './device/keyboard.js';
+import { emulatePhoneKeyboard } from './device/keyboard.js';
 import './device/page.css';
 import { filePicker } from './device/filePicker.js';
 import { secrets } from './device/secrets.js';
@@ -21,7 +21,7 @@ if (location.pathname === '/phone') {
   startPhonePage({ apiUrl });
 } else if (!isSignInPopup) {
   const forgetHistory = guardHistory();
-  pressChoicesWithSpace();
+  emulatePhoneKeyboard();
   receiveLinks(glanceServices.links);
   startApp({
     apiUrl,

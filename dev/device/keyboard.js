@@ -32,5 +32,3 @@ export function emulatePhoneKeyboard() {
   pressChoicesWithSpace();
   sortListCellsOnTab();
 }
-
-export { emulatePhoneKeyboard as pressChoicesWithSpace };

@@ -47,10 +47,16 @@ export function Contender({ game, caption, isNew, pose, coverWidth, onPress }) {
           tone={pose === 'won' ? 'accent' : 'default'}
           center
           numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
         >
           {game.name}
         </Text>
-        <Text preset="caption" tone={isNew ? 'companion' : 'muted'} center>
+        <Text
+          preset="caption"
+          tone={isNew ? 'companion' : 'muted'}
+          center
+          maxFontSizeMultiplier={1.3}
+        >
           {caption}
         </Text>
       </View>

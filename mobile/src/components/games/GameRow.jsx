@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme, withAlpha } from '../../theme/index.js';
+import { radius, space, useHasLargeText, useTheme, withAlpha } from '../../theme/index.js';
 import { Touchable } from '../controls/Touchable.jsx';
 import { Text } from '../text/Text.jsx';
 import { Cover } from './Cover.jsx';
@@ -29,6 +29,7 @@ export function GameRow({
   ...rest
 }) {
   const { colors } = useTheme();
+  const isStacked = useHasLargeText() && Boolean(actions);
   const Body = onPress ? Touchable : View;
   const surface = lit
     ? {
@@ -38,8 +39,13 @@ export function GameRow({
     : { backgroundColor: colors.panel, borderColor: colors.border };
 
   return (
-    <View testID={testID} style={[styles.row, surface, style]}>
-      <Body accessible {...rest} {...(onPress && { onPress })} style={styles.body}>
+    <View testID={testID} style={[styles.row, isStacked && styles.stackedRow, surface, style]}>
+      <Body
+        accessible
+        {...rest}
+        {...(onPress && { onPress })}
+        style={[styles.body, isStacked && styles.stackedBody]}
+      >
         {position != null && (
           <Text
             preset={position > 99 ? 'label' : 'title'}
@@ -54,11 +60,16 @@ export function GameRow({
         )}
         <Cover game={game} width={coverWidth} />
         <View style={styles.words}>
-          <Text testID="game-name" preset="subtitle" numberOfLines={nameLines}>
+          <Text
+            testID="game-name"
+            preset="subtitle"
+            numberOfLines={nameLines}
+            maxFontSizeMultiplier={1.5}
+          >
             {game.name}
           </Text>
           {Boolean(caption) && (
-            <Text preset="caption" tone="muted">
+            <Text preset="caption" tone="muted" maxFontSizeMultiplier={1.5}>
               {caption}
             </Text>
           )}
@@ -82,6 +93,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.panel,
   },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: space.xs },
+  stackedBody: { minWidth: '100%' },
   position: { minWidth: 24 },
   words: { flex: 1, gap: 2 },
   tag: { alignSelf: 'flex-start' },

@@ -41,7 +41,7 @@ export function TabBar({ state, descriptors, navigation }) {
           weight={selected ? 'semibold' : 'regular'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
           style={isNarrow && styles.narrowLabel}
         >
           {title}

@@ -23,11 +23,11 @@ export function ChampionCard({
               <Wreath size={46} />
               {trailing}
             </View>
-            <Text testID="game-name" preset="title" numberOfLines={4}>
+            <Text testID="game-name" preset="title" numberOfLines={4} maxFontSizeMultiplier={1.5}>
               {game.name}
             </Text>
             {caption && (
-              <Text preset="caption" tone="muted">
+              <Text preset="caption" tone="muted" maxFontSizeMultiplier={1.5}>
                 {caption}
               </Text>
             )}

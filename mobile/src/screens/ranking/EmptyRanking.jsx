@@ -23,7 +23,7 @@ export function EmptyRanking() {
         />
         <Button
           kind="quiet"
-          icon="upload"
+          icon="download"
           label={t('ranking.empty.import')}
           onPress={() => navigate('Import')}
         />

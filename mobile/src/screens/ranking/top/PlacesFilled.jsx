@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, ProgressBar, Text } from '../../../components/index.js';
-import { space } from '../../../theme/index.js';
+import { space, useHasLargeText } from '../../../theme/index.js';
 import { PosterSheet } from '../poster/PosterSheet.jsx';
 
 /** How full the Top 100 is, with the ways to add to it and to share it. */
@@ -12,11 +12,12 @@ export function PlacesFilled({ filled, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isSharing, setSharing] = useState(false);
+  const hasLargeText = useHasLargeText();
   const label = t('top.filled', { filled, places: TOP_PLACES });
 
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.count}>
+      <View style={[styles.count, hasLargeText && styles.fullWidth]}>
         <Text preset="caption" tone="muted">
           {label}
         </Text>
@@ -40,7 +41,14 @@ export function PlacesFilled({ filled, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   count: { flex: 1, gap: 6, marginRight: space.xs },
+  fullWidth: { minWidth: '100%', marginRight: 0 },
   bar: { height: 4 },
 });
