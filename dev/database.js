@@ -3,18 +3,21 @@ import { userInfo } from 'node:os';
 import { SettingsError } from '@laurel/server/src/settings.js';
 import pg from 'pg';
 
-const localUser = encodeURIComponent(process.env.PGUSER || userInfo().username);
-const SERVER_URL = process.env.DATABASE_URL || `postgres://${localUser}@127.0.0.1:5432`;
+const SERVER_URL = process.env.DATABASE_URL || 'postgres://127.0.0.1:5432';
 
-function urlOf(database) {
-  return Object.assign(new URL(SERVER_URL), { pathname: `/${database}` }).href;
+function buildDatabaseUrl(database) {
+  const url = new URL(SERVER_URL);
+  url.pathname = `/${database}`;
+  // pg defaults to $USER, which is unset in containers. psql uses the operating system's user.
+  url.username ||= process.env.PGUSER || userInfo().username;
+  return url.href;
 }
 
 async function administer(work) {
   let client;
   try {
     client = new pg.Client({
-      connectionString: urlOf('postgres'),
+      connectionString: buildDatabaseUrl('postgres'),
       connectionTimeoutMillis: 20_000,
     });
     await client.connect();
@@ -52,7 +55,7 @@ export function ensureDatabase(suffix) {
     if (rowCount === 0) {
       await client.query(`create database ${quoted} encoding 'UTF8' template template0`);
     }
-    return { url: urlOf(name), drop: () => dropDatabase(name) };
+    return { url: buildDatabaseUrl(name), drop: () => dropDatabase(name) };
   });
 }
 
