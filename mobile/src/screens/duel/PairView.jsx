@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Arena } from '../../components/duels/Arena.jsx';
 import { useSide } from '../../components/duels/useSide.js';
 import { WeeklyOffer } from '../../components/glance/WeeklyOffer.jsx';
-import { Button } from '../../components/index.js';
+import { Button, SyncStatus } from '../../components/index.js';
 import { space } from '../../theme/index.js';
 import { LastDuel } from './LastDuel.jsx';
 import { NotPlayedButton } from './NotPlayedButton.jsx';
@@ -40,6 +40,7 @@ export function PairView({ pair, winnerId, canUndo, answer, skip, undo, passOver
           <NotPlayedButton key={game.id} game={game} onPassOver={passOver} />
         ))}
       </View>
+      <SyncStatus />
       <WeeklyOffer />
       <LastDuel />
     </>

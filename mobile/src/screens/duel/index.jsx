@@ -14,7 +14,7 @@ export function DuelScreen() {
     <Screen scroll title={t('duel.title')}>
       {focus && <FocusLine focus={focus} />}
       {flow.pair ? <PairView {...flow} /> : <NoPair onUndo={flow.canUndo && flow.undo} />}
-      <SyncStatus />
+      {!flow.pair && <SyncStatus />}
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ export function PosterPreview({ rows, duelCount, onRetry }) {
   const { posterRef, ratios, onCoverSettled, awaited, missing, base64, hasFailed } =
     usePosterPicture(rows);
   const [sending, setSending] = useState('idle');
+  const [isPreviewLoaded, setPreviewLoaded] = useState(false);
   const count = rows.length;
   const progress = t('top.poster.gathering', { done: count - awaited, total: count });
   const retry = { label: t('common.retry'), onPress: onRetry };
@@ -45,10 +46,11 @@ export function PosterPreview({ rows, duelCount, onRetry }) {
             cachePolicy="none"
             accessible
             accessibilityLabel={t('top.poster.preview', { count, name: rows[0].game.name })}
+            onLoad={() => setPreviewLoaded(true)}
             style={styles.picture}
           />
         )}
-        {!base64 && !hasFailed && (
+        {!isPreviewLoaded && !hasFailed && (
           <View style={styles.waiting}>
             <Wreath size={96} icon="image-outline" />
             <ProgressBar value={count - awaited} max={count} label={progress} />
@@ -90,7 +92,16 @@ export function PosterPreview({ rows, duelCount, onRetry }) {
 const styles = StyleSheet.create({
   stage: { justifyContent: 'center', gap: space.md },
   picture: { flex: 1 },
-  waiting: { width: '70%', alignSelf: 'center', alignItems: 'center', gap: space.md },
+  waiting: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '15%',
+    right: '15%',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: space.md,
+  },
   // Above and to the left, where it gives the sheet nothing more to scroll to.
   outOfSight: { position: 'absolute', bottom: '100%', right: '100%', width: pixels(POSTER_WIDTH) },
 });
