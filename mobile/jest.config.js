@@ -16,31 +16,33 @@ const SHIPPED_UNCOMPILED = [
   'standard-navigation',
 ];
 
-const shared = {
+const createTransformer = (callerOptions) => [
+  'babel-jest',
+  { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', ...callerOptions } },
+];
+
+/** Compiles modules as Metro does for `platform`, React Compiler included. */
+const createBaseProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
+  transform: {
+    '/node_modules/.*\\.[jt]sx?$': createTransformer({ platform, isNodeModule: true }),
+    '\\.[jt]sx?$': createTransformer({ platform, supportsReactCompiler: true }),
+  },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
-};
+});
 
 const units = {
-  ...shared,
+  ...createBaseProject('ios'),
   displayName: 'units',
-  preset: 'jest-expo',
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
   testPathIgnorePatterns: ['<rootDir>/test/app/'],
 };
 
 /** The release's entry, rendered as one platform would, against the real server. */
 const wholeApp = (platform) => ({
-  ...shared,
+  ...createBaseProject(platform),
   displayName: platform,
-  preset: `jest-expo/${platform}`,
-  // These presets look for a Babel config file, which Metro does without.
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
-  },
   testMatch: ['<rootDir>/test/app/*.test.js', `<rootDir>/test/app/${platform}/*.test.js`],
   globalSetup: '<rootDir>/test/app/support/startServer.mjs',
   globalTeardown: '<rootDir>/test/app/support/stopServer.mjs',

@@ -1,3 +1,6 @@
+// Widget components are called outside React, so React Compiler must not add hooks to them.
+'use no memo';
+
 import { FlexWidget } from 'react-native-android-widget';
 import { answering } from './answering.js';
 import { Label } from './Label.jsx';

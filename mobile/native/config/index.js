@@ -73,7 +73,10 @@ export function laurelConfig({ projectRoot, apiUrl }) {
       ].map((name) => `android.permission.${name}`),
     },
     plugins: pluginsFor({ file, ground: GROUND, accent: ACCENT }),
-    experiments: { inlineModules: { watchedDirectories: [file('native/ios/swift')] } },
+    experiments: {
+      reactCompiler: true,
+      inlineModules: { watchedDirectories: [file('native/ios/swift')] },
+    },
     extra: {
       apiUrl: apiUrl.replace(/\/+$/, ''),
       eas: { projectId: process.env.EAS_PROJECT_ID },
