@@ -7,7 +7,7 @@ import { Reveal } from '../surfaces/Reveal.jsx';
 import { Contender } from './Contender.jsx';
 
 /** How long a pick stays on screen. A burst of taps within it counts once. */
-export const PICK_SHOWN_MS = 380;
+export const PICK_SHOWN_MS = 340;
 
 const GAP = space.lg;
 const WIDEST_SHARE_OF_HEIGHT = 0.26;

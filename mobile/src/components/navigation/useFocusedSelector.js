@@ -1,9 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 
-const unchanged = () => true;
+const isAlwaysEqual = () => true;
 
-/** `useSelector` that keeps its last value while the screen is out of view, sparing the redraws. */
+/** `useSelector` that keeps its last value, without running `selector`, while the screen is blurred. */
 export function useFocusedSelector(selector) {
-  return useSelector(selector, useIsFocused() ? Object.is : unchanged);
+  const store = useStore();
+  const isFocused = useIsFocused();
+  const [initialValue] = useState(() => selector(store.getState()));
+  return useSelector(
+    isFocused ? selector : () => initialValue,
+    isFocused ? Object.is : isAlwaysEqual,
+  );
 }

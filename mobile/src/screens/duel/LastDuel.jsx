@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -20,7 +20,8 @@ function offsetsOf([upper, lower]) {
 export const LastDuel = memo(function LastDuel() {
   const { t } = useTranslation();
   const store = useStore();
-  const outcome = useSelector(selectOutcome);
+  // Deferred, so that the winning cover is painted before these rows render.
+  const outcome = useDeferredValue(useSelector(selectOutcome));
   const spoken = outcome?.games.map(({ gameId, won, to }) => {
     const values = { name: selectGame(store.getState(), gameId).name, position: to };
     return won ? t('duel.spokenWin', values) : t('duel.spokenLoss', values);

@@ -45,14 +45,15 @@ export function useDuelFlow() {
     if (isFocused) arrive();
   }, [isFocused, focus, notified?.id]);
 
+  const hasParams = Boolean(focus ?? notified);
   useEffect(
     () =>
       navigation.addListener('blur', () => {
         entriesOnLeaving.current = selectEntries(store.getState());
-        navigation.replaceParams({});
+        if (hasParams) navigation.replaceParams({});
         dispatch(visitEnded());
       }),
-    [navigation, store, dispatch],
+    [navigation, store, dispatch, hasParams],
   );
 
   const fillEmptyArena = useEffectEvent(() => selectPair(store.getState()) || showNext());

@@ -12,6 +12,8 @@ import { useRankingScroll } from './useRankingScroll.js';
 
 const HEADER = <ListHeader offersMore />;
 const SETTLING_LINE = { gameId: 'settling' };
+/** Each batch of the first render costs a layout pass, and the default batch is two rows. */
+const INITIAL_BATCH = { initialDrawBatchSize: 4 };
 
 const keyOf = ({ gameId }) => String(gameId);
 
@@ -39,7 +41,7 @@ export const RankingList = memo(function RankingList({ rows, filterValue, onLong
     const shift = shifts.get(item.gameId);
     return (
       <Animated.View style={[styles.item, shift && glideFrom(shift)]}>
-        <RankingRow row={item} onPress={open} onLongPress={onLongPress} />
+        <RankingRow {...item} onPress={open} onLongPress={onLongPress} />
       </Animated.View>
     );
   }
@@ -49,6 +51,7 @@ export const RankingList = memo(function RankingList({ rows, filterValue, onLong
       {...scroll}
       testID="ranking-list"
       data={items}
+      overrideProps={INITIAL_BATCH}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { describeMovement, GameRow, MovementPill } from '../../components/index.js';
 import { ChampionCard } from './ChampionCard.jsx';
 
-export const RankingRow = memo(function RankingRow({ row, onPress, onLongPress }) {
+/** Takes a row's fields as separate props: the row object is new after every duel, they are not. */
+export const RankingRow = memo(function RankingRow({ onPress, onLongPress, ...row }) {
   const { t } = useTranslation();
   const { game, entry, position, movement } = row;
   const Row = position === 1 ? ChampionCard : GameRow;

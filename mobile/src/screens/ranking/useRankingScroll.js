@@ -5,8 +5,8 @@ import { useListPadding } from '../../components/index.js';
 /** Scroll anchoring would follow the top visible row when the list is reordered. */
 const SCROLL_ANCHORING_OFF = { disabled: true };
 
-/** About two rows beyond the viewport. A larger distance only slows the first render. */
-const DRAW_DISTANCE = 160;
+/** About three rows beyond the viewport. A larger distance slows every update of the list. */
+const DRAW_DISTANCE = 250;
 
 /** The FlashList props of both ranking views. A filter change or a tab press scrolls to the top. */
 export function useRankingScroll(filterValue) {

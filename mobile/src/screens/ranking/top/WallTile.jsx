@@ -17,7 +17,7 @@ export const WallTile = memo(function WallTile({ row, width, onLongPress }) {
         >
           {row.position}
         </Text>
-        <MovementPill movement={row.movement} style={styles.pill} />
+        {Boolean(row.movement) && <MovementPill movement={row.movement} style={styles.pill} />}
       </View>
       <PlaceName row={row} />
     </Place>
