@@ -45,9 +45,9 @@ export function PhonePage({ apiUrl }) {
 
   const open = async (link) => setStart(await openApp(link));
 
-  function openNotice() {
+  function openNotice(notice) {
     notificationCentre.dismiss();
-    open(linkTo.duel(onShow.duel));
+    open(linkTo.duel(notice.duel));
   }
 
   return (
@@ -60,7 +60,7 @@ export function PhonePage({ apiUrl }) {
           <Notice
             key={onShow.duel.id}
             notice={onShow}
-            onOpen={openNotice}
+            onOpen={() => openNotice(onShow)}
             onAction={(choice) => notificationCentre.press(choice, glanceServices.inbox)}
             onDismiss={notificationCentre.dismiss}
           />
