@@ -65,6 +65,25 @@ test('the locked Discover button is above the tab bar without scrolling', async 
   expect(y + height).toBeLessThanOrEqual(tabBarBox.y);
 });
 
+test("a duel's result is above the tab bar without scrolling", async ({ page, openApp }) => {
+  await openApp([onboarding(firstIds(4)), createSpanishEvent()], '/duel');
+  await page.getByTestId('contender').first().dispatchEvent('click');
+  const tabBarBox = await page.getByRole('tablist').boundingBox();
+
+  await expect(async () => {
+    const { y, height } = await page.getByTestId('outcome-tile').last().boundingBox();
+    expect(y + height).toBeLessThanOrEqual(tabBarBox.y);
+  }).toPass();
+});
+
+test("a series' match counter stays in view when the screen scrolls", async ({ page, openApp }) => {
+  await openApp(rankedInOrder(firstIds(6)), '/game/1');
+  await button(page, 'Re-rank (5 matches)').click();
+  await page.getByText('Leave any time').evaluate((note) => note.scrollIntoView());
+
+  await expect(page.getByText('Match 1 of 5')).toBeInViewport({ ratio: 1 });
+});
+
 test('the heading has the same offset on every tab', async ({ page, openApp }) => {
   const headingByTab = {
     Ranking: 'Ranking',

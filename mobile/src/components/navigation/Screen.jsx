@@ -11,6 +11,7 @@ import { useBarClearance, useBottomGap } from './useBarClearance.js';
 /**
  * Every screen's frame: the glow, safe areas, a centred column and the header.
  * @param {object} props Those of `ScreenHeader`, and:
+ * @param {import('react').ReactNode} [props.header] A custom header, which does not scroll.
  * @param {boolean} [props.scroll] Scrolls the children, spaced out and clear of the bars.
  * @param {boolean} [props.flush] No gutters, for a list that pads itself with `useListPadding`.
  * @param {import('react').ReactNode} [props.footer] One row of controls, in a `FloatingBar`.
@@ -21,6 +22,7 @@ export function Screen({
   onBack,
   backLabel,
   actions,
+  header,
   scroll,
   flush,
   footer,
@@ -54,6 +56,7 @@ export function Screen({
             style={styles.gutters}
           />
         )}
+        {header && <View style={[styles.gutters, styles.header]}>{header}</View>}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -78,6 +81,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   column: { flex: 1, width: '100%', maxWidth: layout.column, alignSelf: 'center' },
   gutters: { paddingHorizontal: layout.gutter },
+  header: { paddingBottom: space.md },
   scrolled: { flexGrow: 1, gap: space.md },
   body: { flex: 1 },
   footer: { flex: 1, paddingHorizontal: space.xs },

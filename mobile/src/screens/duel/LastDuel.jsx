@@ -1,14 +1,18 @@
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector, useStore } from 'react-redux';
 import { Reveal, Text, useAnnouncement } from '../../components/index.js';
 import { selectGame } from '../../store/catalogue/selectors.js';
 import { selectOutcome } from '../../store/duel/selectors.js';
 import { space } from '../../theme/index.js';
 import { OutcomeRow } from './OutcomeRow.jsx';
+import { OutcomeTile } from './OutcomeTile.jsx';
 
-const ROW_PITCH = 90;
+/** In a shorter safe area, the tab bar would cover the second row. */
+const MIN_HEIGHT_FOR_ROWS = 755;
+const ROW_PITCH = 78;
 const NUDGE = space.sm;
 
 /** Rows that changed order cross over; others lean in from the side they came from. */
@@ -20,6 +24,8 @@ function offsetsOf([upper, lower]) {
 export const LastDuel = memo(function LastDuel() {
   const { t } = useTranslation();
   const store = useStore();
+  const insets = useSafeAreaInsets();
+  const safeAreaHeight = useWindowDimensions().height - insets.top - insets.bottom;
   // Deferred, so that the winning cover is painted before these rows render.
   const outcome = useDeferredValue(useSelector(selectOutcome));
   const spoken = outcome?.games.map(({ gameId, won, to }) => {
@@ -33,6 +39,21 @@ export const LastDuel = memo(function LastDuel() {
       <Text preset="caption" tone="muted" center style={styles.section}>
         {t('duel.hint')}
       </Text>
+    );
+  }
+  if (safeAreaHeight < MIN_HEIGHT_FOR_ROWS) {
+    return (
+      <Reveal
+        key={outcome.duelId}
+        rise={NUDGE}
+        role="group"
+        aria-label={t('duel.last')}
+        style={styles.tiles}
+      >
+        {outcome.games.map((result) => (
+          <OutcomeTile key={result.gameId} result={result} />
+        ))}
+      </Reveal>
     );
   }
   const offsets = offsetsOf(outcome.games);
@@ -53,4 +74,5 @@ export const LastDuel = memo(function LastDuel() {
 const styles = StyleSheet.create({
   section: { gap: space.sm, marginTop: space.xs },
   rows: { gap: space.sm },
+  tiles: { flexDirection: 'row', gap: space.sm },
 });

@@ -9,23 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { formatEloChange } from '../../components/duels/formatEloChange.js';
-import { GameRow, MovementPill, Tag } from '../../components/index.js';
+import { GameRow } from '../../components/index.js';
 import { selectGame } from '../../store/catalogue/selectors.js';
 import { motion } from '../../theme/index.js';
+import { Verdict } from './Verdict.jsx';
 
 const OLD_PLACE_SHOWN_MS = 160;
-
-/** Settling games sit under ranked ones whoever won, which must not pass for a win or a loss. */
-function Verdict({ won, from, to, state }) {
-  const { t } = useTranslation();
-  if (!from) return <MovementPill movement="new" />;
-  const movement = from - to;
-  if (won)
-    return <MovementPill movement={state === 'settling' ? Math.max(movement, 0) : movement} />;
-  if (movement > 0 && state === 'ranked')
-    return <Tag tone="companion" label={t('duel.nowRanked')} />;
-  return <MovementPill movement={Math.min(movement, 0)} />;
-}
 
 /** A game of the last duel. It starts at its old place, `offset` points away, and glides over. */
 export function OutcomeRow({ result, offset }) {
@@ -50,6 +39,7 @@ export function OutcomeRow({ result, offset }) {
       <GameRow
         testID="outcome-row"
         game={game}
+        coverWidth={39}
         lit={won}
         position={hasMoved ? to : from}
         caption={figures.join(' · ')}

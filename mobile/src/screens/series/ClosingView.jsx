@@ -37,14 +37,17 @@ export function ClosingView({ draft, result, undo, next, onClose, onOpenTab }) {
     ? { label: t('series.settle'), icon: 'sword-cross', onPress: settle }
     : { label: t('common.done'), onPress: onClose };
 
+  const header = (
+    <SeriesBar
+      title={t(`series.finished.${draft.kind}`)}
+      played={SERIES_MATCHES}
+      onClose={onClose}
+      onUndo={undo}
+    />
+  );
+
   return (
-    <Screen scroll footer={<Button {...(next ?? finish)} />}>
-      <SeriesBar
-        title={t(`series.finished.${draft.kind}`)}
-        played={SERIES_MATCHES}
-        onClose={onClose}
-        onUndo={undo}
-      />
+    <Screen scroll header={header} footer={<Button {...(next ?? finish)} />}>
       <View style={styles.verdict}>
         <Heading center>
           {t(isSettling ? 'series.settlesAround' : 'series.placedAt', values)}

@@ -37,14 +37,17 @@ export function MatchView({ draft, match, winnerId, answer, undo, onClose }) {
   const played = draft.duels.length;
   const isTight = name.length > LONG_NAME || height < SHORT_WINDOW;
 
+  const header = (
+    <SeriesBar
+      title={t('series.match', { number: played + 1, total: SERIES_MATCHES })}
+      played={played}
+      onClose={onClose}
+      onUndo={undo}
+    />
+  );
+
   return (
-    <Screen scroll>
-      <SeriesBar
-        title={t('series.match', { number: played + 1, total: SERIES_MATCHES })}
-        played={played}
-        onClose={onClose}
-        onUndo={undo}
-      />
+    <Screen scroll header={header}>
       <View style={styles.stage}>
         <Heading center preset={isTight ? 'figure' : 'heading'}>
           {t('series.question', { name })}
