@@ -85,6 +85,8 @@ export async function up(knex) {
     table.json('undoable').notNullable().defaultTo('[]');
     table.timestamp('created_at').notNullable().defaultTo(knex.fn.now());
   });
+  // Every duel rewrites `undoable`, about 3 kB. Above the default target it would be compressed.
+  await knex.raw('alter table accounts set (toast_tuple_target = 8160)');
 
   for (const [name, addColumns] of Object.entries(ACCOUNT_TABLES)) {
     await knex.schema.createTable(name, (table) => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { generateGames } from '@laurel/dev/catalogue/generated.js';
 import { newPlayer } from '../support/player.js';
@@ -86,4 +87,9 @@ test('platforms come commonest first, with the names players use', async () => {
       games: games.filter((game) => game.platforms?.includes(130)).length,
     },
   );
+});
+
+test('accounts are still looked up by index after the first sync', async () => {
+  const { rows } = await stack.db.raw('explain select from accounts where uid = ?', [randomUUID()]);
+  assert.match(rows[0]['QUERY PLAN'], /^Index/);
 });

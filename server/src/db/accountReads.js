@@ -23,6 +23,11 @@ const PAIRS = 'select winner_id, loser_id, count from pairs_seen where uid = :ui
 const probe = (keys, table, match) =>
   `${keys}, lateral (select * from ${table} where uid = :uid and ${match} limit 1) as found`;
 
+// The planner cannot see a JSON array's length, so it reuses one plan. With unnest it plans each call.
+const selectKeys = (name, type) =>
+  `(select cast(value as ${type}) as key
+    from json_array_elements_text(to_json(cast(:${name} as ${type}[])))) as keys`;
+
 const PARTS = {
   head: `select json_build_object('provider', provider, 'revision', revision,
     'duelCount', duel_count, 'addedCount', added_count, 'undoable', undoable,
@@ -36,7 +41,7 @@ const PARTS = {
   entriesOf: mapOf(
     'game_id',
     ENTRY,
-    probe('unnest(cast(:entriesOf as int[])) as wanted', 'collection_entries', 'game_id = wanted'),
+    probe(selectKeys('entriesOf', 'int'), 'collection_entries', 'game_id = key'),
   ),
   wins: winsAmong(PAIRS),
   winsBetween: winsAmong(
@@ -57,26 +62,24 @@ const PARTS = {
   knownEvents: mapOf(
     'id',
     'ignored_because',
-    probe('unnest(cast(:knownEvents as uuid[])) as wanted', 'events', 'id = wanted'),
+    probe(selectKeys('knownEvents', 'uuid'), 'events', 'id = key'),
   ),
-  knownDuels: mapOf(
-    'id',
-    'true',
-    probe('unnest(cast(:knownDuels as uuid[])) as wanted', 'duels', 'id = wanted'),
-  ),
+  knownDuels: mapOf('id', 'true', probe(selectKeys('knownDuels', 'uuid'), 'duels', 'id = key')),
   knownGames: `select coalesce(json_object_agg(id, true), '{}') from games
     where id = any(:knownGames)`,
 };
 
 /**
  * Reads parts of an account in one statement: one round trip, and one consistent view.
- * @param {Partial<Record<keyof PARTS, boolean | unknown[]>>} wanted `true` for a whole part, or
+ * @param {Partial<Record<keyof PARTS, boolean | unknown[]>>} requested `true` for a whole part, or
  *   the keys to look up. A part that is false or has no keys is left out.
  */
-export async function readAccountParts(db, uid, wanted) {
-  const names = Object.keys(wanted).filter((name) => wanted[name] === true || wanted[name].length);
+export async function readAccountParts(db, uid, requested) {
+  const names = Object.keys(requested).filter(
+    (name) => requested[name] === true || requested[name].length,
+  );
   const columns = names.map((name) => `(${PARTS[name]}) as "${name}"`);
-  const [parts] = await runPrepared(db, `select ${columns.join(', ')}`, { ...wanted, uid });
+  const [parts] = await runPrepared(db, `select ${columns.join(', ')}`, { ...requested, uid });
   return parts;
 }
 

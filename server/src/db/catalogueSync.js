@@ -16,8 +16,12 @@ export const readSyncState = (db) => db('catalogue_sync').first();
 
 export const writeSyncState = (db, changes) => db('catalogue_sync').update(changes);
 
-/** After the first load, queries would be planned for empty tables until autovacuum came by. */
-export const refreshStatistics = (db) => db.raw('analyze (skip_locked)');
+/**
+ * Updates the planner's statistics after the first load. Account tables are excluded: analysed while
+ * empty, they would get sequential scans as they grow.
+ */
+export const refreshStatistics = (db) =>
+  db.raw('analyze (skip_locked) games, platforms, top_pool, search_names, search_words');
 
 /**
  * Runs `work(transact)` unless another server holds the sync lock. `transact` opens transactions on
