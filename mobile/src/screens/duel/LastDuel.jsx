@@ -26,8 +26,11 @@ export const LastDuel = memo(function LastDuel() {
   const store = useStore();
   const insets = useSafeAreaInsets();
   const safeAreaHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const currentOutcome = useSelector(selectOutcome);
   // Deferred, so that the winning cover is painted before these rows render.
-  const outcome = useDeferredValue(useSelector(selectOutcome));
+  const deferredOutcome = useDeferredValue(currentOutcome);
+  // Clearing is not deferred, because a sync may have removed the outcome's games from the store.
+  const outcome = currentOutcome ? deferredOutcome : null;
   const spoken = outcome?.games.map(({ gameId, won, to }) => {
     const values = { name: selectGame(store.getState(), gameId).name, position: to };
     return won ? t('duel.spokenWin', values) : t('duel.spokenLoss', values);
