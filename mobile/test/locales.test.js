@@ -87,5 +87,5 @@ test('plurals and numbers follow the language', async () => {
   await i18n.changeLanguage('es-ES');
   expect(i18n.t('common.duels', { count: 1 })).toBe('1 duelo');
   expect(i18n.t('common.duels', { count: 12500 })).toBe('12.500 duelos');
-  expect(formatNumber(0.5)).toBe('0,5');
+  expect(formatNumber(0.5, i18n.language)).toBe('0,5');
 });

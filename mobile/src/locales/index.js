@@ -32,7 +32,10 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** A number alone, in the current language. Inside a string, write `{{count, number}}`. */
-export function formatNumber(value, options) {
-  return new Intl.NumberFormat(i18n.language, options).format(value);
+/**
+ * Formats a number alone. Inside a string, write `{{count, number}}`.
+ * `locale` is an argument, because React Compiler caches a call's result by its arguments.
+ */
+export function formatNumber(value, locale) {
+  return new Intl.NumberFormat(locale).format(value);
 }

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../locales/index.js';
 import { space } from '../../theme/index.js';
@@ -6,6 +7,7 @@ import { Panel } from './Panel.jsx';
 
 /** A figure over its name, for a `TileRow`. */
 export function StatTile({ value, label, style, ...viewProps }) {
+  const { i18n } = useTranslation();
   return (
     <Panel accessible {...viewProps} style={[styles.tile, style]}>
       <Text
@@ -15,7 +17,7 @@ export function StatTile({ value, label, style, ...viewProps }) {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
       >
-        {typeof value === 'number' ? formatNumber(value) : value}
+        {typeof value === 'number' ? formatNumber(value, i18n.language) : value}
       </Text>
       <Text preset="caption" tone="muted" center maxFontSizeMultiplier={1.3}>
         {label}

@@ -22,7 +22,7 @@ function describeSession(t, { provider, name }) {
 }
 
 export function YouScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { session } = useSession();
   const games = useSelector(selectGameCount);
   const duels = useSelector((state) => selectAccount(state).duelCount);
@@ -43,7 +43,7 @@ export function YouScreen({ navigation }) {
         <ListRow
           icon="scale-balance"
           label={t('you.gamesNotMeasured')}
-          value={formatNumber(notMeasured)}
+          value={formatNumber(notMeasured, i18n.language)}
           onPress={open('NotMeasured')}
         />
         <ListRow icon="download" label={t('you.import')} onPress={open('Import')} />
