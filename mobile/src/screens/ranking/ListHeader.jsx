@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Icon,
@@ -14,10 +14,7 @@ import {
   selectGameCount,
   selectMeasuredCount,
 } from '../../store/account/selectors.js';
-import { layout, radius, space, useTheme } from '../../theme/index.js';
-
-/** Past this scale the row and Add more no longer fit side by side. */
-const LARGE_TEXT = 1.2;
+import { layout, radius, space, useHasLargeText, useTheme } from '../../theme/index.js';
 
 const selectDuelCount = (state) => selectAccount(state).duelCount;
 
@@ -26,7 +23,7 @@ export function ListHeader({ offersMore }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
+  const hasLargeText = useHasLargeText();
   const games = useFocusedSelector(selectGameCount);
   const duels = useFocusedSelector(selectDuelCount);
   const notMeasured = games - useFocusedSelector(selectMeasuredCount);

@@ -12,7 +12,7 @@ const PAUSE_MS = 80;
 const STILL = new Map();
 
 /** How many rows lower each game was before (negative for higher). Unmoved games are left out. */
-export function shiftsBetween(before, after) {
+function shiftsBetween(before, after) {
   const indexBefore = new Map(before.map(({ gameId }, index) => [gameId, index]));
   const shifts = new Map();
   after.forEach(({ gameId }, index) => {

@@ -1,7 +1,7 @@
 import { createMigrate, createTransform } from 'redux-persist';
 
 /** Saved with every slice. To change a slice's shape, raise it and add a step to `migrations`. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const GAME_FIELDS = [
   'id',
