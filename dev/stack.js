@@ -10,7 +10,7 @@ import { discoverSwitchRoutes } from './discover/routes.js';
 import { startSignInStandIn } from './sign-in/index.js';
 
 async function startComponents(
-  { databaseUrl, port, webUrl, catalogue, settings: given },
+  { databaseUrl, port, webUrl, catalogue, settings: settingOverrides },
   addCleanup,
 ) {
   const scratch = databaseUrl ? null : await createScratchDatabase();
@@ -33,7 +33,7 @@ async function startComponents(
     LOG_LEVEL: 'error',
     COVER_WARM_PER_SECOND: 0,
     ...(webUrl && { SIGN_IN_RETURN_URIS: `laurel://signed-in,${webUrl}/signed-in` }),
-    ...given,
+    ...settingOverrides,
   });
 
   let discover;
@@ -58,7 +58,7 @@ async function startComponents(
  * @param {number} [options.port]
  * @param {string} [options.webUrl] Where the app runs, so that sign-in may return there.
  * @param {object | false} [options.catalogue] The stand-in's options, or false for IGDB itself.
- * @param {object} [options.settings] Laid over the server's settings.
+ * @param {object} [options.settings] Overrides the server's settings.
  */
 export async function startStack(options = {}) {
   const cleanups = [];

@@ -7,9 +7,12 @@ import { onTold, tellApp } from './system.js';
 const readState = () => ({
   permission: storage.get('permission') ?? 'undetermined',
   scheduled: storage.get('scheduled') ?? [],
-  onShow: storage.get('onShow'),
+  presentedNotice: storage.get('presentedNotice'),
 });
-const updateState = (changes) => Object.entries(changes).forEach((entry) => storage.set(...entry));
+
+function updateState(changes) {
+  for (const [key, value] of Object.entries(changes)) storage.set(key, value);
+}
 
 /**
  * The local NotificationService. What it schedules is shown by the /phone page.
@@ -17,7 +20,7 @@ const updateState = (changes) => Object.entries(changes).forEach((entry) => stor
  */
 export const localNotifications = {
   scheduleWeekly: async (plan) => updateState({ scheduled: timetableOf(plan, new Date()) }),
-  cancel: async () => updateState({ scheduled: [], onShow: null }),
+  cancel: async () => updateState({ scheduled: [], presentedNotice: null }),
   permissionStatus: async () => readState().permission,
   async requestPermission() {
     if (readState().permission === 'undetermined') updateState({ permission: 'granted' });
@@ -33,7 +36,7 @@ export const localNotifications = {
 export const notificationCentre = {
   readState,
   setPermission: (permission) => updateState({ permission }),
-  dismiss: () => updateState({ onShow: null }),
+  dismiss: () => updateState({ presentedNotice: null }),
 
   /** Lets the next notice fall due. Without permission its week passes in silence. */
   deliverNext() {
@@ -43,14 +46,14 @@ export const notificationCentre = {
     } = readState();
     updateState({
       scheduled: later,
-      onShow: permission === 'granted' ? next : null,
+      presentedNotice: permission === 'granted' ? next : null,
     });
   },
 
   press(choice, inbox) {
-    const answer = { ...readState().onShow.duel, choice, at: Date.now() };
+    const answer = { ...readState().presentedNotice.duel, choice, at: Date.now() };
     inbox.add(answer);
-    updateState({ onShow: null });
+    updateState({ presentedNotice: null });
     tellApp('action', gameIdsOf(answer));
   },
 };

@@ -53,9 +53,9 @@ export function openRange(ladder, duels) {
   for (const { opponentId, won } of duels) {
     const opponent = ladder.find((entry) => entry.gameId === opponentId);
     if (!opponent) continue;
-    const rung = countEntriesAbove(ladder, opponent);
-    if (won) range.last = Math.min(range.last, rung);
-    else range.first = Math.max(range.first, rung + 1);
+    const opponentIndex = countEntriesAbove(ladder, opponent);
+    if (won) range.last = Math.min(range.last, opponentIndex);
+    else range.first = Math.max(range.first, opponentIndex + 1);
   }
   return range;
 }

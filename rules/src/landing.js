@@ -7,12 +7,12 @@ const CLEARANCE = 0.00001;
 
 const findEntry = (entries, gameId) => entries.find((entry) => entry.gameId === gameId);
 
-function eloAtPlace(ladder, place) {
+function getEloAtIndex(ladder, index) {
   // A typed array sorts without a comparator, which is several times faster.
   const elos = new Float64Array(ladder.map(({ elo }) => elo)).sort().reverse();
-  if (place === 0) return elos[0] + PAST_AN_END;
-  if (place === elos.length) return elos[place - 1] - PAST_AN_END;
-  return (elos[place - 1] + elos[place]) / 2;
+  if (index === 0) return elos[0] + PAST_AN_END;
+  if (index === elos.length) return elos[index - 1] - PAST_AN_END;
+  return (elos[index - 1] + elos[index]) / 2;
 }
 
 function clamp(value, lowest, highest) {
@@ -43,11 +43,11 @@ export function landingElo({ before, after, gameId, duels }) {
   if (matches.length === 0 || first > last) return null;
 
   const ladder = buildLadder(after);
-  const current = countEntriesAbove(ladder, findEntry(after, gameId));
+  const currentIndex = countEntriesAbove(ladder, findEntry(after, gameId));
   // An even range has two middles, and the game takes the nearer.
   const middle = (first + last) / 2;
-  const place = clamp(current, Math.floor(middle), Math.ceil(middle));
-  if (place === current) return null;
+  const targetIndex = clamp(currentIndex, Math.floor(middle), Math.ceil(middle));
+  if (targetIndex === currentIndex) return null;
 
   const opponentElos = (won) =>
     matches
@@ -55,5 +55,7 @@ export function landingElo({ before, after, gameId, duels }) {
       .map(({ opponentId }) => findEntry(after, opponentId).elo);
   const lowest = Math.max(...opponentElos(true)) + CLEARANCE;
   const highest = Math.min(...opponentElos(false)) - CLEARANCE;
-  return lowest > highest ? null : roundElo(clamp(eloAtPlace(ladder, place), lowest, highest));
+  return lowest > highest
+    ? null
+    : roundElo(clamp(getEloAtIndex(ladder, targetIndex), lowest, highest));
 }

@@ -37,7 +37,8 @@ const readPhone = () => ({
 });
 
 export function PhonePage({ apiUrl }) {
-  const [{ face, shortcuts, permission, scheduled, onShow }, setPhone] = useState(readPhone);
+  const [{ face, shortcuts, permission, scheduled, presentedNotice }, setPhone] =
+    useState(readPhone);
   const [size, setSize] = useState('large');
   const [start, setStart] = useState(null);
   useFonts(fontAssets);
@@ -53,14 +54,14 @@ export function PhonePage({ apiUrl }) {
   return (
     <main className="phone-page">
       <section className="handset" aria-label="Home screen">
-        <Clock due={onShow?.due} />
+        <Clock due={presentedNotice?.due} />
         <Widget face={face} size={size} onTap={widgetQueue.tap} onOpen={open} />
         <AppIcon menu={shortcuts.menu} onOpen={open} />
-        {onShow && (
+        {presentedNotice && (
           <Notice
-            key={onShow.duel.id}
-            notice={onShow}
-            onOpen={() => openNotice(onShow)}
+            key={presentedNotice.duel.id}
+            notice={presentedNotice}
+            onOpen={() => openNotice(presentedNotice)}
             onAction={(choice) => notificationCentre.press(choice, glanceServices.inbox)}
             onDismiss={notificationCentre.dismiss}
           />

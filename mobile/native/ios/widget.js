@@ -17,7 +17,7 @@ export function createIosWidget({ inbox }) {
   const collect = async () => copyAnswers(await readFace());
 
   async function replaceFace(face) {
-    // If the inbox cannot be written, the old pairs and their answers stay. Clearing goes ahead.
+    // An inbox write error aborts here, before answers are overwritten. It must not block clearing.
     if (face.pairs.length > 0) await collect();
     // The library has no atomic swap, so no file is written between this read and the update.
     const previousFace = await readFace();

@@ -21,14 +21,15 @@ async function cancelScheduled({ except = [] } = {}) {
   }
 }
 
-/** A notification that is already on show keeps its category, and so its buttons. */
+/** A presented notification keeps its category, and so its buttons. */
 async function deleteUnusedCategories() {
   const scheduled = await Notifications.getAllScheduledNotificationsAsync();
   const presented = await Notifications.getPresentedNotificationsAsync();
   const requests = [...scheduled, ...presented.map(({ request }) => request)];
-  const used = requests.map(({ content }) => content.categoryIdentifier);
+  const usedCategoryIds = requests.map(({ content }) => content.categoryIdentifier);
   for (const { identifier } of await Notifications.getNotificationCategoriesAsync()) {
-    if (!used.includes(identifier)) await Notifications.deleteNotificationCategoryAsync(identifier);
+    if (usedCategoryIds.includes(identifier)) continue;
+    await Notifications.deleteNotificationCategoryAsync(identifier);
   }
 }
 

@@ -11,7 +11,7 @@ export function withLocalCovers(root, draw) {
   const folder = new Directory(root, 'covers');
   folder.create({ idempotent: true });
   let latest = null;
-  let drawn = null;
+  let drawnFace = null;
 
   /** Goes through the app's own image cache, so a cover seen once is there offline. */
   async function copyCover(url) {
@@ -50,9 +50,9 @@ export function withLocalCovers(root, draw) {
     // A slow download must not bring back the games of an account that has signed out since.
     if (latest === face) {
       await draw({ ...face, pairs });
-      drawn = face;
+      drawnFace = face;
     }
     // Until the latest face is drawn, the widget still reads the covers of an earlier one.
-    if (drawn === latest) deleteUnused();
+    if (drawnFace === latest) deleteUnused();
   };
 }

@@ -28,7 +28,7 @@ export function useLinking({ needsOnboarding }) {
   );
 
   const [initialState] = useState(() => {
-    const state = options.getStateFromPath(pathOf(links.held() ?? ''));
+    const state = options.getStateFromPath(pathOf(links.readPendingUrl() ?? ''));
     const isEmptyRanking = needsOnboarding && state && findFocusedRoute(state).name === 'Ranking';
     return isEmptyRanking ? undefined : state;
   });

@@ -100,9 +100,9 @@ test('a tap that starts the app opens that duel, once', async () => {
   system.lastResponse = responseOf(Notifications.DEFAULT_ACTION_IDENTIFIER, system.deliverNext());
 
   const { links, inbox } = start(ios);
-  expect(links.held()).toBe(linkTo.duel(offers[0].duel));
+  expect(links.readPendingUrl()).toBe(linkTo.duel(offers[0].duel));
   expect(inbox.read(UID)).toEqual([]);
-  expect(start(ios).links.held()).toBeNull();
+  expect(start(ios).links.readPendingUrl()).toBeNull();
 });
 
 test('renewing replaces the weeks ahead, while a notice on show keeps its buttons', async () => {

@@ -34,12 +34,12 @@ test('the link that started the app is still held when a provider’s sign-in re
   const links = start(linkTo.search('okami'));
   mockUrl = 'laurel://signed-in?code=1';
   emit(Linking);
-  expect(links.held()).toBe(linkTo.search('okami'));
+  expect(links.readPendingUrl()).toBe(linkTo.search('okami'));
 });
 
 test('a link that arrives between the first render and the subscription is followed', () => {
   const links = start(null);
-  links.held();
+  links.readPendingUrl();
   mockUrl = linkTo.results();
   emit(AppState);
 
@@ -50,7 +50,7 @@ test('a link that arrives between the first render and the subscription is follo
 
 test('a link that gave the first screen is not followed again', () => {
   const links = start(linkTo.results());
-  links.held();
+  links.readPendingUrl();
   const follow = jest.fn();
   links.subscribe(follow);
   expect(follow).not.toHaveBeenCalled();

@@ -59,7 +59,7 @@ export function createEventApplier(account) {
 }
 
 /**
- * Applies events in order. Phone and server both call this, so they reach the same account, and
+ * Applies events in order. Phone and server share this code, so they reach the same account, and
  * replaying a whole history from `emptyAccount()` gives the stored one.
  * @param {import('../account.js').Account} account
  * @param {Event[]} events

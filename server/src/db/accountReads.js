@@ -94,10 +94,12 @@ export async function lockAccount(trx, uid) {
  * one before, so all but the last are left out: a year of them can run to hundreds of megabytes.
  */
 export function readHistory(db, uid) {
-  const applied = () => db('events').where({ uid, ignored_because: null });
-  const lastSnapshot = applied().whereRaw("body->>'type' = 'snapshot'").max('revision');
-  return applied()
-    .whereRaw("(body->>'type' <> 'snapshot' or revision = ?)", [lastSnapshot])
+  const selectAppliedEvents = () => db('events').where({ uid, ignored_because: null });
+  const lastSnapshotRevision = selectAppliedEvents()
+    .whereRaw("body->>'type' = 'snapshot'")
+    .max('revision');
+  return selectAppliedEvents()
+    .whereRaw("(body->>'type' <> 'snapshot' or revision = ?)", [lastSnapshotRevision])
     .orderBy('revision')
     .pluck('body');
 }

@@ -1,6 +1,6 @@
 import { GAME_COLUMNS, toGame } from './games.js';
 
-const BEST_KNOWN = 30;
+const SHOWCASE_MAX_STARTER_RANK = 30;
 
 /**
  * The best games by a Bayesian average: each rating is blended with `prior.votes` imaginary votes
@@ -43,7 +43,7 @@ export async function findShowcase(db) {
     .select(GAME_COLUMNS)
     .where({ hidden: false })
     .whereRaw('cover_width between cover_height * 0.7 and cover_height * 0.8')
-    .where('starter_rank', '<=', BEST_KNOWN)
+    .where('starter_rank', '<=', SHOWCASE_MAX_STARTER_RANK)
     .orderBy('rank')
     .limit(3);
   return rows.map(toGame);

@@ -9,7 +9,8 @@ const createCompiler = (options) =>
 /** Names the expected value, where Ajv would print a regular expression or omit an enum's values. */
 function formatSchemaErrors([{ instancePath, keyword, message, parentSchema }], httpPart) {
   const { description, enum: values } = parentSchema;
-  const expected = { pattern: description, enum: values?.join(' or ') }[keyword];
+  const expectedByKeyword = { pattern: description, enum: values?.join(' or ') };
+  const expected = expectedByKeyword[keyword];
   return new Error(`${httpPart}${instancePath} ${expected ? `must be ${expected}` : message}`);
 }
 

@@ -8,6 +8,7 @@ const isAlwaysEqual = () => true;
 export function useFocusedSelector(selector) {
   const store = useStore();
   const isFocused = useIsFocused();
+  // Returned only if the screen mounts blurred. After that, `isAlwaysEqual` keeps the last value.
   const [initialValue] = useState(() => selector(store.getState()));
   return useSelector(
     isFocused ? selector : () => initialValue,

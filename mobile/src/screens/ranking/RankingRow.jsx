@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeMovement, GameRow, MovementPill } from '../../components/index.js';
 import { ChampionCard } from './ChampionCard.jsx';
 
-/** Takes a row's fields as separate props: the row object is new after every duel, they are not. */
+/** Takes a row's fields as separate props for `memo`, since every duel recreates the row objects. */
 export const RankingRow = memo(function RankingRow({ onPress, onLongPress, ...row }) {
   const { t } = useTranslation();
   const { game, entry, position, movement } = row;

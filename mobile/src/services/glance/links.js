@@ -26,29 +26,29 @@ export const pathOf = (url) => url.replace(/^\w+:\/*/, '/');
  * which carries it through a cold start and through sign-in alike.
  */
 export function createLinks() {
-  let held = null;
-  let isHeldUnread = false;
+  let pendingUrl = null;
+  let isPendingUrlUnread = false;
   const listeners = new Set();
 
   return {
     open(url) {
       if (!url || url.startsWith(SIGN_IN_RETURN)) return;
       if (listeners.size === 0) {
-        held = url;
-        isHeldUnread = true;
+        pendingUrl = url;
+        isPendingUrlUnread = true;
       }
       listeners.forEach((listener) => listener(url));
     },
 
-    held() {
-      isHeldUnread = false;
-      return held;
+    readPendingUrl() {
+      isPendingUrlUnread = false;
+      return pendingUrl;
     },
 
-    /** The listener gets every later link, and one that has arrived since the last `held` call. */
+    /** `listener` gets every later URL, and the pending one unless `readPendingUrl` returned it. */
     subscribe(listener) {
-      if (held && isHeldUnread) listener(held);
-      held = null;
+      if (pendingUrl && isPendingUrlUnread) listener(pendingUrl);
+      pendingUrl = null;
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

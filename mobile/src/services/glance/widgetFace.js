@@ -10,7 +10,7 @@ import { linkTo } from './links.js';
  * @property {string} question
  * @property {Pair[]} pairs
  * @property {import('./answers.js').Answer[]} answers One for each pair answered so far.
- * @property {{pair: Pair, at: number}} [replaced] The pair that was on show until `at`.
+ * @property {{pair: Pair, at: number}} [replaced] The pair that was displayed until `at`.
  * @property {import('./answers.js').Answer} [lateAnswer] On iOS, a tap on the replaced pair.
  * @property {{title: string, caption: string, action: string, link: string}} closing Shown when
  *   no pair is left.

@@ -7,7 +7,7 @@ export function currentPair({ pairs, answers }) {
 
 /**
  * Adds the pair that `face` replaces. The system redraws a widget with a delay, and a tap on the
- * old pair in that time still counts. Nothing is carried into a face of another account, or of none.
+ * old pair in that time still counts. `face` is unchanged if it has no pairs or another uid.
  * @param {import('./widgetFace.js').Face} face
  * @param {?import('./widgetFace.js').Face} previousFace
  */

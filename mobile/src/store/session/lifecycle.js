@@ -18,7 +18,7 @@ const mapValues = (object, transform) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
 
 /**
- * Opens and closes accounts on this phone. Steps run one at a time, so one account is wholly gone
+ * Opens and closes accounts on this phone. Steps run serially, so one account is fully removed
  * before the next is read.
  * @param {(state: object) => void} setState A signed-in state includes that account's own steps.
  */
@@ -129,14 +129,19 @@ export function createLifecycle(services, setState) {
 
   /**
    * Once `owner` is closed, its steps neither run nor settle, like its API calls. Running one would
-   * act on the next account, or block the queue on a connection that is cut.
+   * act on the next account, or block the queue on a closed connection.
    */
-  function bindAccountSteps(owner) {
-    return mapValues(accountSteps, (step) => (argument) => {
-      return new Promise((resolve, reject) => {
-        enqueue(() => account === owner && step(argument).then(resolve, reject));
+  function enqueueAccountStep(owner, runStep) {
+    return new Promise((resolve, reject) => {
+      enqueue(async () => {
+        if (account === owner) await runStep().then(resolve, reject);
       });
     });
+  }
+
+  function bindAccountSteps(owner) {
+    const bindStep = (step) => (argument) => enqueueAccountStep(owner, () => step(argument));
+    return mapValues(accountSteps, bindStep);
   }
 
   const sessionSteps = {

@@ -1,5 +1,5 @@
 const secret = { type: 'string', minLength: 1 };
-const address = (url) => ({
+const createUrlSchema = (url) => ({
   type: 'string',
   pattern: '^https?://.*[^/]$',
   description: 'an HTTP(S) URL without a trailing slash',
@@ -12,9 +12,9 @@ export const catalogueSettings = {
   properties: {
     IGDB_CLIENT_ID: secret,
     IGDB_CLIENT_SECRET: secret,
-    IGDB_API_URL: address('https://api.igdb.com/v4'),
-    IGDB_TOKEN_URL: address('https://id.twitch.tv/oauth2/token'),
-    IGDB_IMAGE_URL: address('https://images.igdb.com/igdb/image/upload'),
+    IGDB_API_URL: createUrlSchema('https://api.igdb.com/v4'),
+    IGDB_TOKEN_URL: createUrlSchema('https://id.twitch.tv/oauth2/token'),
+    IGDB_IMAGE_URL: createUrlSchema('https://images.igdb.com/igdb/image/upload'),
     IGDB_REQUESTS_PER_SECOND: positive(4),
     CATALOGUE_SYNC_HOURS: positive(24),
     COVER_CACHE_MB: positive(48),

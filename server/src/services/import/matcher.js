@@ -29,15 +29,16 @@ export function createMatcher({ db, search }) {
 
   /** A weak match stands only if no better-known game could be meant. */
   async function verifyWeakMatch({ row, match, candidates }, typoNeighbors) {
-    const namesakes = match ? [match, ...candidates] : candidates;
-    const isNamesake = ({ id }) => namesakes.some((game) => game.id === id);
+    const titleMatches = match ? [match, ...candidates] : candidates;
+    const isTitleMatch = ({ id }) => titleMatches.some((game) => game.id === id);
     // A little-known game is called just "Zelda", but it is seldom the one meant.
     const similar = await findSimilar(row.title);
-    if (similar.length > 0 && !isNamesake(similar[0])) return { match: null, candidates: similar };
+    if (similar.length > 0 && !isTitleMatch(similar[0]))
+      return { match: null, candidates: similar };
 
-    const rivals = typoNeighbors.filter((game) => !isNamesake(game));
-    if (rivals.length === 0) return { match, candidates };
-    return { match: null, candidates: namesakes.toSpliced(1, 0, ...rivals) };
+    const typoCandidates = typoNeighbors.filter((game) => !isTitleMatch(game));
+    if (typoCandidates.length === 0) return { match, candidates };
+    return { match: null, candidates: titleMatches.toSpliced(1, 0, ...typoCandidates) };
   }
 
   async function matchBatch(rows) {

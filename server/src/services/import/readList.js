@@ -7,7 +7,7 @@ const BULLET = /^(?:[-*+–—>]\s+|[•·▪◦‣●○■□☐☑✓✔]\s*)
 const PLAIN_NUMBER =
   /^(?:#\d{1,4}[.:)]?\s+|\(?\d{1,4}(?:\)|\.?º|\.-|\.(?![\d.]))\s*)(?:[-–—]\s+)?(?=\S)/;
 // Could as well be "7 Days to Die" or "428: Shibuya Scramble", unless the whole list is numbered.
-const DOUBTFUL_NUMBER = /^(\d{1,4})(?:\s*[-–—:]\s*|\s+)(?=\S)/;
+const AMBIGUOUS_NUMBER = /^(\d{1,4})(?:\s*[-–—:]\s*|\s+)(?=\S)/;
 // Allows for an extract from a Top 100, but not for "1943: The Battle of Midway".
 const MAX_POSITION_OFFSET = 100;
 const HEADING = /^#+ |:$/;
@@ -19,7 +19,7 @@ const MAX_TITLES_WITH_DELIMITERS = 3;
 function isNumberedList(lines) {
   const itemLines = lines.filter((line) => !HEADING.test(line));
   const numbers = itemLines
-    .map((line) => Number(DOUBTFUL_NUMBER.exec(line)?.[1]))
+    .map((line) => Number(AMBIGUOUS_NUMBER.exec(line)?.[1]))
     .filter((number) => number <= lines.length + MAX_POSITION_OFFSET);
   const consecutive = numbers.filter((number, index) =>
     [-1, 1].some((step) => Math.abs(numbers[index + step] - number) === 1),
@@ -31,7 +31,7 @@ function removeMarkers(lines) {
   const unmarkedLines = lines.filter((line) => !PLAIN_NUMBER.test(line) && !BULLET.exec(line)[0]);
   const markers = [
     PLAIN_NUMBER,
-    ...(isNumberedList(unmarkedLines) ? [DOUBTFUL_NUMBER] : []),
+    ...(isNumberedList(unmarkedLines) ? [AMBIGUOUS_NUMBER] : []),
     BULLET,
   ];
   return lines.map((line) => {

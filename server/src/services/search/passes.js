@@ -33,14 +33,15 @@ async function findScoredNames(db, text) {
   if (!query.key) return [];
 
   const scored = [];
-  const bestScore = () => getBestScore(scored);
-  const getMinGuessScore = () => Math.min(bestScore() - NEAR_SCORE, KNOWN_GUESS_SCORE);
+  const getMinGuessScore = () => Math.min(getBestScore(scored) - NEAR_SCORE, KNOWN_GUESS_SCORE);
   async function guess(shortlist) {
-    const least = getMinGuessScore();
-    const found = new Set(scored.filter(({ score }) => score >= least).map(({ gameId }) => gameId));
+    const minScore = getMinGuessScore();
+    const found = new Set(
+      scored.filter(({ score }) => score >= minScore).map(({ gameId }) => gameId),
+    );
     const unseen = (await findNames(db, shortlist)).filter(({ gameId }) => !found.has(gameId));
     const guesses = scoreNames(query, unseen, { allowMistake: true });
-    scored.push(...guesses.filter(({ score }) => score >= least));
+    scored.push(...guesses.filter(({ score }) => score >= minScore));
   }
 
   const knownWords = await findKnownWords(db, wordsToLookUp(query));
@@ -50,11 +51,11 @@ async function findScoredNames(db, text) {
   const { length } = query.key;
   const isDoubted = length >= DOUBTED_LENGTHS.from && length <= DOUBTED_LENGTHS.to;
   const mayBeMistaken = query.words.length > 0 && (scored.length === 0 || isDoubted);
-  if (mayBeMistaken && bestScore() < CONVINCING_SCORE) {
+  if (mayBeMistaken && getBestScore(scored) < CONVINCING_SCORE) {
     const similarWords = await findSimilarWords(db, correctableWords(query, knownWords));
     await guess(shortlistCorrected(query, knownWords, similarWords, getMinGuessScore()));
   }
-  if (mayBeMistaken && bestScore() < PLAUSIBLE_SCORE) {
+  if (mayBeMistaken && getBestScore(scored) < PLAUSIBLE_SCORE) {
     await guess(shortlistLoosely(query, knownWords));
   }
   return scored;
