@@ -142,22 +142,37 @@ test('five players bring an unknown game in among famous ones, and four do not',
   );
 });
 
-test('one account cannot fill the line, and under pressure nobody waits in it', async () => {
+/** A limiter that holds one account's maximum of requests, pending until `finishRequests`. */
+function createBusyLimiter(isUnderPressure) {
+  let resolveTask;
+  const task = new Promise((resolve) => (resolveTask = resolve));
+  const runLimited = createDiscoverLimiter(isUnderPressure);
+  const sendRequest = (uid) => runLimited(uid, () => task);
+  const requestCount = Math.max(MAX_PER_ACCOUNT, CONCURRENCY);
+  const requests = Array.from({ length: requestCount }, () => sendRequest('busy'));
+
+  function finishRequests() {
+    resolveTask('cards');
+    return Promise.all(requests);
+  }
+  return { sendRequest, finishRequests };
+}
+
+test('one account cannot fill the queue', async () => {
+  const { sendRequest, finishRequests } = createBusyLimiter(() => false);
+  await assert.rejects(sendRequest('busy'), { statusCode: 429 });
+
+  const otherRequest = sendRequest('other');
+  await finishRequests();
+  assert.equal(await otherRequest, 'cards');
+});
+
+test('under pressure, a request runs only if it does not have to queue', async () => {
   let isUnderPressure = false;
-  let finish;
-  const work = new Promise((resolve) => (finish = resolve));
-  const runLimited = createDiscoverLimiter(() => isUnderPressure);
-  const ask = (uid) => runLimited(uid, () => work);
-
-  const admitted = Array.from({ length: Math.max(MAX_PER_ACCOUNT, CONCURRENCY) }, () =>
-    ask('eager'),
-  );
-  await assert.rejects(ask('eager'), { statusCode: 429 });
-  admitted.push(ask('calm'));
+  const { sendRequest, finishRequests } = createBusyLimiter(() => isUnderPressure);
   isUnderPressure = true;
-  await assert.rejects(ask('late'), { statusCode: 503 });
+  await assert.rejects(sendRequest('other'), { statusCode: 503 });
 
-  finish('cards');
-  await Promise.all(admitted);
-  assert.equal(await ask('late'), 'cards');
+  await finishRequests();
+  assert.equal(await sendRequest('other'), 'cards');
 });

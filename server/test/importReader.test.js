@@ -137,11 +137,16 @@ test('rows that name no game are counted', () => {
   assert.deepEqual([rows.length, leftOut], [1, { notGames: 0, untitled: 2 }]);
 });
 
-test('ids survive a spreadsheet that groups their digits and adds them up', () => {
+test('ids survive a spreadsheet that groups their digits', () => {
   const ids = ['15,610', '15.610', '15\u202f610', '15610.0', '15.610,00'];
-  const rows = [...ids.map((id) => `Hades;${id};`), 'Total;7;Played', 'Total;78057;'];
-  const file = ['Title;IGDB ID;Status', ...rows].join('\n');
-  assert.deepEqual(column(file, 'igdbId'), [...ids.map(() => 15610), 7]);
+  for (const id of ids) {
+    assert.deepEqual(column(`Title;IGDB ID;Status\nHades;${id};`, 'igdbId'), [15610], id);
+  }
+});
+
+test('a row titled Total is a game only if it has a status', () => {
+  const file = 'Title;IGDB ID;Status\nHades;15610;\nTotal;7;Played\nTotal;15617;';
+  assert.deepEqual(column(file, 'igdbId'), [15610, 7]);
 });
 
 test('a file that cannot be read is refused with its cause', () => {

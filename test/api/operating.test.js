@@ -65,7 +65,11 @@ async function interruptSaving(player, duels, interrupt) {
   return { reply };
 }
 
-const sendInterrupted = async (...request) => (await interruptSaving(...request)).reply;
+/** Like `interruptSaving`, but also waits for the response. */
+async function sendInterrupted(player, duels, interrupt) {
+  const { reply } = await interruptSaving(player, duels, interrupt);
+  return reply;
+}
 
 test('two servers migrate one new database together, and count each duel once', async (t) => {
   const servers = await Promise.all([serve(t), serve(t)]);

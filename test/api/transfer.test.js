@@ -65,10 +65,14 @@ test("a famous game's short name is not taken for an obscure namesake", async ()
   assert.deepEqual(outcomes(body), [[11, 10], 10]);
 });
 
-test("a typo that spells an obscure game's title is left to confirm, unless a year decides", async () => {
-  const title = 'Castle of the Endless Light II';
-  const { body } = await preview(`${title}\n${title} (2021)`);
-  assert.deepEqual(outcomes(body), [[13, 12], 13]);
+test("a typo that spells an obscure game's title is left to confirm", async () => {
+  const { body } = await preview('Castle of the Endless Light II');
+  assert.deepEqual(outcomes(body), [[13, 12]]);
+});
+
+test('an obscure title with its year matches, even one typo from a known game', async () => {
+  const { body } = await preview('Castle of the Endless Light II (2021)');
+  assert.deepEqual(outcomes(body), [13]);
 });
 
 test("an obscure sequel's numeral is not taken for a typo", async () => {

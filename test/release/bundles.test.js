@@ -3,14 +3,14 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 import { fonts } from '@laurel/mobile/src/theme/tokens.js';
-import { expo, MOBILE, scratchFolder } from './expo.js';
+import { expo, MOBILE, createScratchDirectory } from './expo.js';
 
 // The Hermes compiler ships for macOS, and for x64 elsewhere.
 const HAS_HERMES_COMPILER = process.platform === 'darwin' || process.arch === 'x64';
 
 /** Exports a release bundle. `sources` are paths from the repository's root. */
 async function exportBundle(platform) {
-  const outputDirectory = await scratchFolder();
+  const outputDirectory = await createScratchDirectory();
   const flags = ['--platform', platform, '--source-maps', '--dump-assetmap'];
   if (!HAS_HERMES_COMPILER) flags.push('--no-bytecode');
   await expo(MOBILE, ['export', ...flags, '--output-dir', outputDirectory]);
@@ -34,9 +34,11 @@ for (const [platform, otherPlatform] of [
     test('holds the app and nothing from dev/', () => {
       assert.ok(bundle.sources.includes('/mobile/src/App.jsx'));
       assert.ok(bundle.sources.includes(`/mobile/native/${platform}/DuelWidget.jsx`));
-      const stray = new RegExp(`^/(dev|test|bench|server|mobile/(test|native/${otherPlatform}))/`);
+      const forbiddenPath = new RegExp(
+        `^/(dev|test|bench|server|mobile/(test|native/${otherPlatform}))/`,
+      );
       assert.deepEqual(
-        bundle.sources.filter((source) => stray.test(source)),
+        bundle.sources.filter((source) => forbiddenPath.test(source)),
         [],
       );
     });

@@ -18,17 +18,17 @@ export function expo(cwd, args, env = { API_URL: 'https://api.example.com' }) {
   });
 }
 
-/** A git-ignored folder that is deleted afterwards. It is in the repository to find its packages. */
-export async function scratchFolder() {
+/** A git-ignored directory, deleted on exit. It is inside the repository so that packages resolve. */
+export async function createScratchDirectory() {
   await mkdir(path.join(ROOT, '.cache'), { recursive: true });
-  const folder = await mkdtemp(path.join(ROOT, '.cache', 'release-'));
-  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  const directory = await mkdtemp(path.join(ROOT, '.cache', 'release-'));
+  process.on('exit', () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
 }
 
 /** Generates a native project in a copy of the app, since prebuild also edits package.json. */
 export async function prebuild(platform) {
-  const project = await scratchFolder();
+  const project = await createScratchDirectory();
   for (const name of ['app.config.js', 'package.json', 'assets', 'native', 'src']) {
     await cp(path.join(MOBILE, name), path.join(project, name), { recursive: true });
   }

@@ -71,7 +71,7 @@ test('a tap that is handled after the pairs were renewed still counts', async ()
   expect(texts()).toContain('1 of 5');
 });
 
-test('the covers on show stay until a newer face is drawn', async () => {
+test('the displayed covers stay until a newer face is drawn', async () => {
   const { widget } = start();
   const [first, second, third] = offersOf(3).map((offer) => widgetFace([offer], look));
   await widget.show(first);

@@ -118,6 +118,7 @@ test('a renewal that stops midway leaves one notification for each week', async 
   await start(ios).schedule();
   const { service, offers } = start(ios);
   const plan = mondayHour19(offers, look.t);
+  // Makes the second notice throw, after the first has been scheduled.
   plan.notices[1].actions = null;
   await expect(service.scheduleWeekly(plan)).rejects.toThrow();
   expect(scheduled().map(({ trigger }) => trigger.day)).toEqual([22, 29, 5]);

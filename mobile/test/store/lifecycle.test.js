@@ -44,7 +44,7 @@ test('a switch cancels the notifications before it stores the next session', asy
   expect(notifications.cancel).toHaveLastReturnedWith(FIRST_SESSION);
 });
 
-test('signing out discards the answers that clearing the widget hands in', async () => {
+test('signing out discards the answers that clearing the widget copies to the inbox', async () => {
   const { lifecycle, getState, widget, inbox } = createPhone();
   await lifecycle.open();
   const answer = { ...offersOf(1)[0].duel, choice: 'win_1', at: 1 };
