@@ -16,10 +16,12 @@ export function useRankingScroll(filterValue) {
     ref.current.scrollToTop({ animated: false });
   }, [filterValue]);
 
+  // After mounting or a filter change, the first frame renders only the visible rows.
+  const isFirstFrame = useDeferredValue(filterValue, null) !== filterValue;
+
   return {
     ref,
-    // The first frame renders only the visible rows.
-    drawDistance: useDeferredValue(DRAW_DISTANCE, 0),
+    drawDistance: isFirstFrame ? 0 : DRAW_DISTANCE,
     maintainVisibleContentPosition: SCROLL_ANCHORING_OFF,
     contentContainerStyle: useListPadding(),
   };
