@@ -1,7 +1,7 @@
 import { button } from '../support/accountScreens.js';
 import { expect, openTab, test } from '../support/browser.js';
-import { eventOf, onboarding, rankedInOrder } from '../support/events.js';
-import { firstIds } from '../support/games.js';
+import { eventOf, onboarding, rankedInOrder, win } from '../support/events.js';
+import { firstIds, nameOf } from '../support/games.js';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -66,8 +66,13 @@ test('the locked Discover button is above the tab bar without scrolling', async 
 });
 
 test("a duel's result is above the tab bar without scrolling", async ({ page, openApp }) => {
-  await openApp([onboarding(firstIds(4)), createSpanishEvent()], '/duel');
-  await page.getByTestId('contender').first().dispatchEvent('click');
+  await openApp([onboarding([1, 2, 3]), win(2, 1), createSpanishEvent()], '/duel');
+  await page
+    .getByTestId('contender')
+    .filter({ hasText: nameOf(3) })
+    .dispatchEvent('click');
+  // The longest label that a result can have.
+  await page.getByText('Ya clasificado').waitFor();
   const tabBarBox = await page.getByRole('tablist').boundingBox();
 
   await expect(async () => {

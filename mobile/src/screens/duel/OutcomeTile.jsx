@@ -17,7 +17,7 @@ export function OutcomeTile({ result }) {
         <Text preset="label" tone={result.won ? 'accent' : 'default'} maxFontSizeMultiplier={1.3}>
           {t('common.position', { position: result.to })}
         </Text>
-        <Verdict {...result} />
+        <Verdict {...result} isCompact />
       </View>
     </Panel>
   );
