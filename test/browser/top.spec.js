@@ -58,20 +58,23 @@ for (const [count, openSlots, outside] of [
   });
 }
 
-test('the view is remembered, and with no game left it asks for some', async ({
-  page,
-  openApp,
-}) => {
-  const player = await openApp([onboarding([1])]);
+test('the selected view is restored after a reload', async ({ page, openApp }) => {
+  await openApp([onboarding([1])]);
   await showTop(page);
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .toMatch(/rankingView\W+top/);
   await page.reload();
   await expect(page.getByTestId('podium')).toBeVisible();
+});
 
-  await player.record([eventOf('remove', { gameId: 1 })]);
-  await page.reload();
+test('removing the last game shows the empty state', async ({ page, openApp }) => {
+  await openApp([onboarding([1])]);
+  await showTop(page);
+  await place(page, 1).click();
+  await page.getByRole('button', { name: 'Remove from collection' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
   await expect(page.getByText('Add games to start ranking')).toBeVisible();
 });
 
